@@ -37,6 +37,7 @@ export function rotateClockwise(rotation: Rotation): Rotation {
 }
 
 export function clampNumber(value: number, minimum: number, maximum: number): number {
+  'worklet';
   return Math.min(Math.max(value, minimum), maximum);
 }
 

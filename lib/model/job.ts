@@ -23,3 +23,9 @@ export function startPage(control: JobControl, index: number, totalCount: number
   control.reportProgress({ stage: 'processing', completedCount: index, totalCount });
   return control.yieldControl();
 }
+
+/** Reports that a stage without countable steps starts, and yields. */
+export function startStage(control: JobControl, stage: JobStage): Promise<void> {
+  control.reportProgress({ stage, completedCount: 0, totalCount: 1 });
+  return control.yieldControl();
+}
