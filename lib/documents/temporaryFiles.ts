@@ -1,0 +1,49 @@
+import type { Services } from '@/lib/services/services';
+
+const APP_DIRECTORY_NAME = 'sheaf';
+
+/** The pickers, the image library and the scanner leave copies of users' files in these. */
+const THIRD_PARTY_DIRECTORY_NAMES = [
+  'ImagePicker',
+  'ImageManipulator',
+  'DocumentPicker',
+  'mlkit_docscan_ui_client',
+];
+
+function getCachePath({ fileStore }: Services, name: string): string {
+  return `${fileStore.cacheDirectory}/${APP_DIRECTORY_NAME}/${name}`;
+}
+
+function createUniqueDirectory(services: Services, parentName: string): string {
+  const directory = `${getCachePath(services, parentName)}/${services.createUuid()}`;
+  services.fileStore.createDirectory(directory);
+  return directory;
+}
+
+/** Passes a new directory to `callback`, and deletes it afterwards, whatever happened. */
+export async function withTemporaryDirectory<Result>(
+  services: Services,
+  callback: (directory: string) => Promise<Result>,
+): Promise<Result> {
+  const directory = createUniqueDirectory(services, 'jobs');
+  try {
+    return await callback(directory);
+  } finally {
+    services.fileStore.deletePath(directory);
+  }
+}
+
+/** Creates a directory for rendered pages or shared copies. It is deleted with the document. */
+export function createDocumentCacheDirectory(services: Services, documentId: string): string {
+  return createUniqueDirectory(services, documentId);
+}
+
+export function deleteDocumentCache(services: Services, documentId: string): void {
+  services.fileStore.deletePath(getCachePath(services, documentId));
+}
+
+export function deleteTemporaryFiles({ fileStore }: Services): void {
+  for (const name of [APP_DIRECTORY_NAME, ...THIRD_PARTY_DIRECTORY_NAMES]) {
+    fileStore.deletePath(`${fileStore.cacheDirectory}/${name}`);
+  }
+}
