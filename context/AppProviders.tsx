@@ -1,0 +1,39 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import type { Services } from '@/lib/services/services';
+
+import { ServicesContext } from './contexts';
+import { SettingsProvider } from './SettingsProvider';
+
+/** Every query reads local storage that only this app changes, so none expires or needs a network. */
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+interface AppProvidersProps {
+  services: Services;
+  children: ReactNode;
+}
+
+export function AppProviders({ services, children }: AppProvidersProps): ReactNode {
+  const [queryClient] = useState(createQueryClient);
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queryClient}>
+        <SettingsProvider settingsStore={services.settingsStore}>
+          <GestureHandlerRootView>
+            <KeyboardProvider>{children}</KeyboardProvider>
+          </GestureHandlerRootView>
+        </SettingsProvider>
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,32 @@
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
+import { subDays } from 'date-fns/subDays';
+
+import { BYTES_PER_MEGABYTE } from '@/lib/model/limits';
+
+/** Uses decimal units, as Android and upload forms do: "96 KB", "1.4 MB", "86 MB". */
+export function formatFileSize(sizeBytes: number): string {
+  const kilobytes = Math.ceil(sizeBytes / 1000);
+  if (kilobytes < 1000) return `${kilobytes} KB`;
+  const megabytes = sizeBytes / BYTES_PER_MEGABYTE;
+  if (megabytes < 10) return `${Number(megabytes.toFixed(1))} MB`;
+  if (Math.round(megabytes) < 1000) return `${Math.round(megabytes)} MB`;
+  return `${Number((megabytes / 1000).toFixed(1))} GB`;
+}
+
+/** `noun` is a singular whose plural ends in "s": "1 page", "12 pages". */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** Returns "Today", "Yesterday", "4 Jan", or "4 Jan 2026" for another year. */
+export function formatDate(isoDate: string, now: Date = new Date()): string {
+  const date = new Date(isoDate);
+  if (isSameDay(date, now)) return 'Today';
+  if (isSameDay(date, subDays(now, 1))) return 'Yesterday';
+  return format(date, date.getFullYear() === now.getFullYear() ? 'd MMM' : 'd MMM yyyy');
+}
+
+export function formatDateTime(isoDate: string): string {
+  return format(new Date(isoDate), "d MMM yyyy 'at' HH:mm");
+}
