@@ -1,0 +1,44 @@
+const androidPreset = require('jest-expo/android/jest-preset');
+
+const SOURCE_FILE_PATTERN = '\\.[jt]sx?$';
+const [, androidBabelOptions] = androidPreset.transform[SOURCE_FILE_PATTERN];
+
+/** Every project compiles the source as Metro does for Android. */
+const sourceTransform = {
+  [SOURCE_FILE_PATTERN]: [
+    'babel-jest',
+    {
+      ...androidBabelOptions,
+      plugins: [require.resolve('./tests/support/jest/dynamicImportPlugin')],
+    },
+  ],
+};
+
+const commonOptions = {
+  testEnvironment: '<rootDir>/tests/support/jest/environment.js',
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/android/', '<rootDir>/dev/(dist|public)/'],
+  transform: sourceTransform,
+  // A global of the sandbox takes an interceptor call to read, which dominates pixel loops.
+  sandboxInjectedGlobals: ['Math'],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...commonOptions,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: [
+        '/node_modules/',
+        '<rootDir>/tests/(android|browser|screens|screenshots)/',
+      ],
+    },
+    {
+      ...commonOptions,
+      displayName: 'android',
+      testMatch: ['<rootDir>/tests/android/**/*.test.ts'],
+    },
+  ],
+};
