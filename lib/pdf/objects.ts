@@ -1,0 +1,70 @@
+import {
+  PDFArray,
+  PDFDict,
+  PDFHexString,
+  PDFName,
+  PDFNumber,
+  PDFStream,
+  PDFString,
+  type PDFContext,
+  type PDFObject,
+} from 'pdf-lib';
+
+// Viewers ignore an entry of the wrong type, whereas pdf-lib's typed lookups throw. These getters
+// return undefined for it.
+
+/** What `context.obj` converts to a dictionary. A string becomes a name. */
+export type DictLiteral = NonNullable<Parameters<PDFContext['stream']>[1]>;
+
+export function getValue(dict: PDFDict | undefined, key: string): PDFObject | undefined {
+  return dict?.context.lookup(dict.get(PDFName.of(key)));
+}
+
+export function getDict(dict: PDFDict | undefined, key: string): PDFDict | undefined {
+  const value = getValue(dict, key);
+  return value instanceof PDFDict ? value : undefined;
+}
+
+export function getArray(dict: PDFDict | undefined, key: string): PDFArray | undefined {
+  const value = getValue(dict, key);
+  return value instanceof PDFArray ? value : undefined;
+}
+
+export function getStream(dict: PDFDict | undefined, key: string): PDFStream | undefined {
+  const value = getValue(dict, key);
+  return value instanceof PDFStream ? value : undefined;
+}
+
+/** Returns the name without its slash. */
+export function getName(dict: PDFDict | undefined, key: string): string | undefined {
+  const value = getValue(dict, key);
+  return value instanceof PDFName ? value.asString().slice(1) : undefined;
+}
+
+export function getNumber(dict: PDFDict | undefined, key: string): number | undefined {
+  const value = getValue(dict, key);
+  return value instanceof PDFNumber ? value.asNumber() : undefined;
+}
+
+export function getText(dict: PDFDict | undefined, key: string): string | undefined {
+  const value = getValue(dict, key);
+  const isString = value instanceof PDFString || value instanceof PDFHexString;
+  return isString ? value.decodeText() : undefined;
+}
+
+/** Returns the resolved elements of an array. A single value counts as an array of one. */
+export function getElements(dict: PDFDict | undefined, key: string): (PDFObject | undefined)[] {
+  const value = getValue(dict, key);
+  if (!dict || !value) return [];
+  if (!(value instanceof PDFArray)) return [value];
+  return value.asArray().map((element) => dict.context.lookup(element));
+}
+
+/** An element that is not a number counts as 0, as in PDFium. */
+export function getNumbers(dict: PDFDict | undefined, key: string): number[] {
+  return getElements(dict, key).map((value) => (value instanceof PDFNumber ? value.asNumber() : 0));
+}
+
+export function getDicts(dict: PDFDict | undefined, key: string): PDFDict[] {
+  return getElements(dict, key).filter((value) => value instanceof PDFDict);
+}

@@ -1,0 +1,42 @@
+import { PDFContext, type PDFDict, type PDFObject, type PDFRef } from 'pdf-lib';
+
+import type { DictLiteral } from './objects';
+
+export interface PdfPage {
+  readonly ref: PDFRef;
+  /** The page's dictionary, with the attributes that it inherits from the page tree. */
+  readonly node: PDFDict;
+}
+
+export interface PdfFile {
+  readonly context: PDFContext;
+  catalog: PDFDict;
+  /** The page tree. Changing this array reorders, adds or deletes pages. */
+  pages: PdfPage[];
+  /** Like `context.lookup`, but an object that is not in memory yet is not kept there. */
+  peekObject(ref: PDFRef): PDFObject | undefined;
+  close(): void;
+}
+
+export function createPdf(): PdfFile {
+  const context = PDFContext.create();
+  return {
+    context,
+    catalog: context.obj({ Type: 'Catalog' }),
+    pages: [],
+    peekObject: (ref) => context.lookup(ref),
+    close: () => undefined,
+  };
+}
+
+/** Creates a page that is not in `pdf.pages` yet. */
+export function createPage({ context }: PdfFile, entries: DictLiteral): PdfPage {
+  const node = context.obj({ Type: 'Page', ...entries });
+  return { ref: context.register(node), node };
+}
+
+export function getPage({ pages }: PdfFile, pageIndex: number): PdfPage {
+  const page = pages[pageIndex];
+  if (!page) throw new RangeError(`pageIndex ${pageIndex} is outside 0..${pages.length - 1}`);
+  return page;
+}

@@ -1,0 +1,83 @@
+import { PDFStream, type PDFObject } from 'pdf-lib';
+
+import { assertWithinLimit } from '@/lib/pdf/limits';
+import { getNumber } from '@/lib/pdf/objects';
+import { decodeStream } from '@/lib/pdf/streams/decodeStream';
+import { toBinaryString } from '@/lib/pdf/syntax/binaryString';
+import { Lexer } from '@/lib/pdf/syntax/lexer';
+import type { ObjectParser } from '@/lib/pdf/syntax/parseObject';
+
+import { readIndirectObject } from './parseAtOffset';
+import type { PdfSource } from './pdfSource';
+import type { ObjectLocations } from './readCrossReferences';
+
+interface ObjectStream {
+  text: string;
+  positionByObjectNumber: Map<number, number>;
+}
+
+/** Parses single objects of a file, by number. */
+export class ObjectLoader {
+  private readonly objectStreams = new Map<number, ObjectStream>();
+  private objectStreamsSizeBytes = 0;
+  /** Loading a stream loads its Length, and possibly the object stream that holds it. */
+  private depth = 0;
+
+  constructor(
+    private readonly source: PdfSource,
+    private readonly parser: ObjectParser,
+    private readonly locations: ObjectLocations,
+  ) {}
+
+  /** Returns undefined for an object that the file does not define. */
+  loadObject(objectNumber: number): PDFObject | undefined {
+    const location = this.locations.get(objectNumber);
+    if (!location || location.type === 'free') return undefined;
+    assertWithinLimit('nestingDepth', this.depth);
+    this.depth += 1;
+    try {
+      return location.type === 'compressed'
+        ? this.loadCompressedObject(objectNumber, location.streamNumber)
+        : this.loadUncompressedObject(objectNumber, location.offset);
+    } finally {
+      this.depth -= 1;
+    }
+  }
+
+  private loadUncompressedObject(objectNumber: number, offset: number): PDFObject {
+    const found = readIndirectObject(this.source, this.parser, offset);
+    if (found.objectNumber !== objectNumber) {
+      throw new SyntaxError(`Object ${objectNumber} is not at offset ${offset}`);
+    }
+    return found.object;
+  }
+
+  private loadCompressedObject(objectNumber: number, streamNumber: number): PDFObject {
+    const stream = this.objectStreams.get(streamNumber) ?? this.loadObjectStream(streamNumber);
+    const position = stream.positionByObjectNumber.get(objectNumber);
+    if (position === undefined) {
+      throw new SyntaxError(`Object ${objectNumber} is not in object stream ${streamNumber}`);
+    }
+    return this.parser.parseObject(new Lexer(stream.text, position));
+  }
+
+  private loadObjectStream(streamNumber: number): ObjectStream {
+    const stream = this.loadObject(streamNumber);
+    if (!(stream instanceof PDFStream)) {
+      throw new SyntaxError(`Object ${streamNumber} is not an object stream`);
+    }
+    const text = toBinaryString(decodeStream(stream));
+    this.objectStreamsSizeBytes += text.length;
+    assertWithinLimit('objectStreamsSizeBytes', this.objectStreamsSizeBytes);
+
+    const firstPosition = getNumber(stream.dict, 'First') ?? 0;
+    const index = new Lexer(text.slice(0, firstPosition));
+    const positionByObjectNumber = new Map<number, number>();
+    for (let token = index.readToken(); token; token = index.readToken()) {
+      positionByObjectNumber.set(Number(token), firstPosition + Number(index.readToken()));
+    }
+    const objectStream = { text, positionByObjectNumber };
+    this.objectStreams.set(streamNumber, objectStream);
+    return objectStream;
+  }
+}

@@ -1,0 +1,70 @@
+import { PDFArray, PDFDict, PDFName, PDFRef, type PDFObject } from 'pdf-lib';
+
+import { AppError } from '@/lib/model/errors';
+import type { JobControl } from '@/lib/model/job';
+import { MAX_PAGE_COUNT } from '@/lib/model/limits';
+import { assertWithinLimit } from '@/lib/pdf/limits';
+import { getNumber } from '@/lib/pdf/objects';
+import type { PdfPage } from '@/lib/pdf/pdfFile';
+
+const INHERITABLE_KEYS = [PDFName.Resources, PDFName.MediaBox, PDFName.CropBox, PDFName.Rotate];
+const KIDS = PDFName.of('Kids');
+const PAGES = PDFName.of('Pages');
+const PAGES_PER_YIELD = 32;
+
+/** Flattens the page tree, and copies each inherited attribute into the pages. */
+export async function readPages(catalog: PDFDict, control: JobControl): Promise<PdfPage[]> {
+  const { context } = catalog;
+  const pages: PdfPage[] = [];
+  const visitedNodes = new Set<PDFDict>();
+
+  function lookupNode(entry: PDFObject | undefined): PDFDict {
+    const node = context.lookup(entry);
+    if (!(node instanceof PDFDict)) throw new SyntaxError('A page tree node is not a dictionary');
+    return node;
+  }
+
+  function addPage(entry: PDFObject | undefined, listedNode: PDFDict): void {
+    // A page that is listed twice is displayed twice, and each occurrence is edited separately.
+    const node = visitedNodes.has(listedNode) ? listedNode.clone() : listedNode;
+    const ref = entry instanceof PDFRef && node === listedNode ? entry : context.register(node);
+    node.set(PDFName.Type, PDFName.Page);
+    visitedNodes.add(node);
+    if (pages.push({ ref, node }) > MAX_PAGE_COUNT) {
+      throw new AppError('FileTooLarge', `The page tree has over ${MAX_PAGE_COUNT} pages`);
+    }
+  }
+
+  async function visitKids(parent: PDFDict, kids: PDFArray, depth: number): Promise<void> {
+    assertWithinLimit('nestingDepth', depth);
+    if (visitedNodes.has(parent)) throw new AppError('TooComplex', 'The page tree has a cycle');
+    visitedNodes.add(parent);
+    parent.set(PDFName.Type, PAGES);
+    const attributes = getInheritableAttributes(parent);
+    for (const entry of kids.asArray()) {
+      const node = lookupNode(entry);
+      for (const [key, value] of attributes) if (!node.has(key)) node.set(key, value);
+      const nodeKids = context.lookup(node.get(KIDS));
+      if (nodeKids instanceof PDFArray) await visitKids(node, nodeKids, depth + 1);
+      else addPage(entry, node);
+      if (visitedNodes.size % PAGES_PER_YIELD === 0) await control.yieldControl();
+    }
+  }
+
+  const root = lookupNode(catalog.get(PAGES));
+  const rootKids = context.lookup(root.get(KIDS));
+  if (rootKids instanceof PDFArray) await visitKids(root, rootKids, 1);
+  else addPage(catalog.get(PAGES), root);
+
+  // PDFium trusts Count, so the user has seen no page beyond it.
+  return pages.slice(0, getNumber(root, 'Count') || undefined);
+}
+
+function getInheritableAttributes(node: PDFDict): [PDFName, PDFObject][] {
+  return INHERITABLE_KEYS.flatMap((key) => {
+    const value = node.get(key);
+    if (!value) return [];
+    // A direct dictionary would be written once for each page that inherits it.
+    return [[key, value instanceof PDFDict ? node.context.register(value) : value]];
+  });
+}

@@ -1,0 +1,99 @@
+import { PDFArray, PDFDict, PDFName, PDFNull, PDFRef, PDFStream, type PDFObject } from 'pdf-lib';
+
+import type { JobControl } from '@/lib/model/job';
+import { readStreamChunk } from '@/lib/pdf/fileStream';
+import type { PdfFile } from '@/lib/pdf/pdfFile';
+
+import type { BufferedOutput } from './bufferedOutput';
+
+const STREAM_CHUNK_SIZE_BYTES = 256 * 1024;
+const OBJECTS_PER_YIELD = 32;
+const PAGES = PDFName.of('Pages');
+
+/** Numbers objects in the order in which they are first referred to, and writes each once. */
+export class ObjectWriter {
+  /** The offset of object `n` is at index `n - 1`. */
+  readonly offsets: number[] = [];
+  private readonly numberByKey = new Map<PDFObject, number>();
+  private readonly pendingObjects: { objectNumber: number; key: PDFRef | PDFStream }[] = [];
+
+  constructor(
+    private readonly pdf: PdfFile,
+    private readonly output: BufferedOutput,
+    private readonly control: JobControl,
+  ) {}
+
+  /** Returns the number for an object that the caller writes. References to `key` will mean it. */
+  reserveNumber(key?: PDFObject): number {
+    const objectNumber = this.offsets.push(0);
+    if (key && !this.numberByKey.has(key)) this.numberByKey.set(key, objectNumber);
+    return objectNumber;
+  }
+
+  /** Returns the syntax of `object`, and queues each object that it refers to. */
+  serializeObject(object: PDFObject): string {
+    if (object instanceof PDFName) return object.asString();
+    if (object instanceof PDFRef || object instanceof PDFStream) {
+      return `${this.numberByKey.get(object) ?? this.queueObject(object)} 0 R`;
+    }
+    if (object instanceof PDFDict) return `<<${this.serializeEntries(object)}>>`;
+    if (object instanceof PDFArray) {
+      const elements = object.asArray().map((element) => this.serializeObject(element));
+      return `[${elements.join(' ')}]`;
+    }
+    return object.toString();
+  }
+
+  serializeEntries(dict: PDFDict, omittedKey?: PDFName): string {
+    let text = '';
+    dict.asMap().forEach((value, key) => {
+      if (key !== omittedKey) text += `${key.asString()} ${this.serializeObject(value)}`;
+    });
+    return text;
+  }
+
+  writeObject(objectNumber: number, text: string): void {
+    this.offsets[objectNumber - 1] = this.output.offset;
+    this.output.writeText(`${objectNumber} 0 obj\n${text}\nendobj\n`);
+  }
+
+  /** Writes the queued objects, and everything that is reachable from them. */
+  async writePendingObjects(): Promise<void> {
+    let writtenCount = 0;
+    // The loop also visits the entries that are queued while it runs.
+    for (const { objectNumber, key } of this.pendingObjects) {
+      const object = key instanceof PDFRef ? (this.pdf.peekObject(key) ?? PDFNull) : key;
+      if (object instanceof PDFStream) await this.writeStream(objectNumber, object);
+      // The pages of the output have reserved numbers, so a page that gets here was removed.
+      else if (isPageTreeNode(object)) this.writeObject(objectNumber, 'null');
+      // An object that is only a reference is invalid, and viewers read it as null.
+      else if (object instanceof PDFRef) this.writeObject(objectNumber, 'null');
+      else this.writeObject(objectNumber, this.serializeObject(object));
+      if (++writtenCount % OBJECTS_PER_YIELD === 0) await this.control.yieldControl();
+    }
+    this.pendingObjects.length = 0;
+  }
+
+  private queueObject(key: PDFRef | PDFStream): number {
+    const objectNumber = this.reserveNumber(key);
+    this.pendingObjects.push({ objectNumber, key });
+    return objectNumber;
+  }
+
+  private async writeStream(objectNumber: number, stream: PDFStream): Promise<void> {
+    const sizeBytes = stream.getContentsSize();
+    const entries = this.serializeEntries(stream.dict, PDFName.Length);
+    this.offsets[objectNumber - 1] = this.output.offset;
+    this.output.writeText(`${objectNumber} 0 obj\n<<${entries}/Length ${sizeBytes}>>\nstream\n`);
+    for (let offset = 0; offset < sizeBytes; offset += STREAM_CHUNK_SIZE_BYTES) {
+      if (offset > 0) await this.control.yieldControl();
+      this.output.writeBytes(readStreamChunk(stream, offset, STREAM_CHUNK_SIZE_BYTES));
+    }
+    this.output.writeText('\nendstream\nendobj\n');
+  }
+}
+
+function isPageTreeNode(object: PDFObject): boolean {
+  const type = object instanceof PDFDict && object.get(PDFName.Type);
+  return type === PDFName.Page || type === PAGES;
+}
