@@ -41,7 +41,7 @@ export async function hasSearchableText(context: JobContext, file: OpenPdfFile):
       let pageIndex: number | null = firstPageIndex;
       while (pageIndex !== null) {
         const page = pdf.pages[pageIndex];
-        if (page && !(await inspectPage(pdf, page)).isScanned) return true;
+        if (page && !(await inspectPage(page, context)).isScanned) return true;
         pageIndex = await findPageWithText(context, file, pageIndex + 1);
       }
       return false;
