@@ -1,0 +1,26 @@
+import { getRasterSize, withRaster } from '@/lib/graphics/raster';
+import type { Services } from '@/lib/services/services';
+
+import { hasEnoughPixels, type ImageQuality, rateImageQuality } from './imageQuality';
+import { measureTiles } from './measureTiles';
+import { readPageRaster, reducePageRaster } from './pageRaster';
+
+/** Applies the quality gate to an upright JPEG or PNG file. */
+export async function checkImageQuality(
+  services: Services,
+  imagePath: string,
+): Promise<ImageQuality> {
+  const { graphics, inferenceRuntime } = services;
+  const session = await inferenceRuntime.createSession('quality-tiles');
+  try {
+    return await withRaster(await readPageRaster(services, imagePath), async (page) => {
+      await services.yieldToEventLoop();
+      const tiles = await withRaster(reducePageRaster(graphics, page), (reducedPage) =>
+        measureTiles(graphics, session, reducedPage),
+      );
+      return rateImageQuality(tiles, hasEnoughPixels(getRasterSize(page)));
+    });
+  } finally {
+    await session.release();
+  }
+}

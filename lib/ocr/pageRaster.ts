@@ -1,0 +1,71 @@
+import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+
+import { decodeRaster, drawRaster, getRasterSize, withRaster } from '@/lib/graphics/raster';
+import { AppError } from '@/lib/model/errors';
+import type { PixelRect, PixelSize } from '@/lib/model/geometry';
+import { limitLongSide } from '@/lib/model/pixelSize';
+import type { Graphics } from '@/lib/services/graphics';
+import type { InputTensor } from '@/lib/services/inferenceRuntime';
+import type { Services } from '@/lib/services/services';
+
+/** The side of a quality tile. The detector also needs sides that are multiples of it. */
+export const TILE_SIDE_PX = 32;
+/** At 960, word recall on 7 pt print falls to 92%. */
+const REDUCED_LONG_SIDE_PX = 1280;
+
+/** Decodes the file once. Skia's lazy image would be decoded per draw when it exceeds the cache. */
+export async function readPageRaster(services: Services, imagePath: string): Promise<SkImage> {
+  const bytes = await services.fileStore.readFile(imagePath);
+  const image = await withRaster(decodeRaster(services.graphics, bytes), (lazyImage) =>
+    lazyImage.makeNonTextureImage(),
+  );
+  if (!image) throw new AppError('Corrupt', `Skia cannot decode ${imagePath}`);
+  return image;
+}
+
+/** Draws `image` on white, through the transform that `applyTransform` sets on the canvas. */
+export function resampleRaster(
+  graphics: Graphics,
+  image: SkImage,
+  size: PixelSize,
+  applyTransform: (canvas: SkCanvas) => void,
+): SkImage {
+  return drawRaster(graphics, size, (canvas) => {
+    canvas.clear(graphics.Skia.Color('white'));
+    applyTransform(canvas);
+    canvas.drawImageOptions(image, 0, 0, graphics.FilterMode.Linear, graphics.MipmapMode.Nearest);
+  });
+}
+
+function roundToTiles(lengthPx: number): number {
+  return Math.max(1, Math.round(lengthPx / TILE_SIDE_PX)) * TILE_SIDE_PX;
+}
+
+/** Returns the copy of `page` that the quality gate and the detector read. */
+export function reducePageRaster(graphics: Graphics, page: SkImage): SkImage {
+  const limitedSize = limitLongSide(getRasterSize(page), REDUCED_LONG_SIDE_PX);
+  const widthPx = roundToTiles(limitedSize.widthPx);
+  const heightPx = roundToTiles(limitedSize.heightPx);
+  return resampleRaster(graphics, page, { widthPx, heightPx }, (canvas) =>
+    canvas.scale(widthPx / page.width(), heightPx / page.height()),
+  );
+}
+
+/** Returns the inputs of any of the three models. `region` defaults to the whole image. */
+export function readModelInputs(
+  { AlphaType, ColorType }: Graphics,
+  image: SkImage,
+  region: PixelRect = { leftPx: 0, topPx: 0, ...getRasterSize(image) },
+): { rgba: InputTensor } {
+  const { leftPx, topPx, widthPx, heightPx } = region;
+  const data = image.readPixels(leftPx, topPx, {
+    width: widthPx,
+    height: heightPx,
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Unpremul,
+  });
+  if (!(data instanceof Uint8Array)) {
+    throw new AppError('OutOfMemory', `Cannot read ${widthPx} x ${heightPx} pixels`);
+  }
+  return { rgba: { data, dimensions: [1, heightPx, widthPx, 4] } };
+}
