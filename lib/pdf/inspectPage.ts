@@ -10,11 +10,16 @@ import { getDict, getName } from './objects';
 import { getPageGeometry } from './pageGeometry';
 import type { PdfPage } from './pdfFile';
 
+interface PageImage extends PixelSize {
+  dpi: number;
+  /** The area that it covers, in 0-1 of the page. */
+  coverage: number;
+}
+
 export interface PageInspection {
   /** Images cover most of the page, and it has no invisible text layer. */
   isScanned: boolean;
-  /** The image that covers the largest area. `coverage` is that area, in 0-1 of the page. */
-  largestImage: (PixelSize & { dpi: number; coverage: number }) | null;
+  largestImage: PageImage | null;
 }
 
 const MIN_SCANNED_COVERAGE = 0.5;
@@ -40,14 +45,22 @@ export async function inspectPage(page: PdfPage, control: JobControl): Promise<P
       const coverage = getCoverage(image, box);
       totalCoverage += coverage;
       hasTextLayer ||= coverage >= MIN_HIDING_COVERAGE && textCount >= MIN_HIDDEN_TEXT_COUNT;
-      if (coverage <= (inspection.largestImage?.coverage ?? 0)) return;
+      if (coverage === 0) return;
       const { widthPx, heightPx } = image;
       const dpi = Math.sqrt((widthPx * heightPx) / getImageArea(image)) * POINTS_PER_INCH;
-      inspection.largestImage = { widthPx, heightPx, dpi, coverage };
+      const candidate = { widthPx, heightPx, dpi, coverage };
+      if (isLarger(candidate, inspection.largestImage)) inspection.largestImage = candidate;
     },
   });
   inspection.isScanned = totalCoverage > MIN_SCANNED_COVERAGE && !hasTextLayer;
   return inspection;
+}
+
+/** Copiers lay a sharp text mask over a coarse background: of such layers, the sharpest counts. */
+function isLarger(image: PageImage, other: PageImage | null): boolean {
+  if (!other) return true;
+  const areLayers = Math.min(image.coverage, other.coverage) > MIN_SCANNED_COVERAGE;
+  return areLayers ? image.dpi > other.dpi : image.coverage > other.coverage;
 }
 
 /**
