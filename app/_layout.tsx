@@ -5,6 +5,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { BackgroundTasks } from '@/components/startup/BackgroundTasks';
 import { StartupGate } from '@/components/startup/StartupGate';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useTheme } from '@/hooks/useTheme';
@@ -37,6 +38,7 @@ export default function RootLayout(): ReactNode {
             orientation: route.name === 'document/[id]' ? undefined : 'portrait',
           })}
         />
+        <BackgroundTasks />
         <ToastHost />
       </StartupGate>
     </>

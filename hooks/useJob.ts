@@ -5,6 +5,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { createJobContext, type JobContext } from '@/lib/documents/context';
 import { hasErrorCode } from '@/lib/model/errors';
 import type { JobProgress } from '@/lib/model/job';
+import { runningJobCountStore } from '@/stores/runningJobs';
 import { showErrorToast } from '@/stores/toast';
 
 import { playErrorHaptic, playSuccessHaptic } from './haptics';
@@ -38,6 +39,8 @@ export interface Job {
   /** Frees the screen at once. The task stops and deletes its output at its next yield. */
   cancel(): void;
   dismissFailure(): void;
+  /** Resolves once the latest task has ended, in any way. */
+  waitUntilSettled(): Promise<void>;
 }
 
 /** Runs one cancellable task at a time, aborts it on unmount, and refreshes the library after it. */
@@ -48,6 +51,7 @@ export function useJob(): Job {
   const [failure, setFailure] = useState<JobFailure | null>(null);
   const [progressStore] = useState(() => createStore<JobProgress | null>(() => null));
   const activeController = useRef<AbortController | null>(null);
+  const latestRun = useRef(Promise.resolve());
   const isMounted = useRef(false);
 
   const cancel = useCallback(() => {
@@ -80,9 +84,11 @@ export function useJob(): Job {
       });
 
       async function runTask(): Promise<Result> {
+        runningJobCountStore.setState((count) => count + 1);
         try {
           return await task(createJobContext(library, { signal, onProgress }));
         } finally {
+          runningJobCountStore.setState((count) => count - 1);
           void refreshLibrary();
           if (activeController.current === controller) {
             activeController.current = null;
@@ -107,13 +113,14 @@ export function useJob(): Job {
         }
       }
 
-      runTask().then(handleSuccess, handleError);
+      latestRun.current = runTask().then(handleSuccess, handleError);
     },
     [library, progressStore, refreshLibrary],
   );
 
   const dismissFailure = useCallback(() => setFailure(null), []);
-  return { isRunning, failure, progressStore, start, cancel, dismissFailure };
+  const waitUntilSettled = useCallback(() => latestRun.current, []);
+  return { isRunning, failure, progressStore, start, cancel, dismissFailure, waitUntilSettled };
 }
 
 /** Passes on the latest value, at most once per `PROGRESS_INTERVAL_MS`. */

@@ -15,6 +15,7 @@ export interface Tool {
   id: ToolId;
   heading: ToolHeading;
   description: string;
+  isEncryptedOnly?: boolean;
 }
 
 /** In display order. */
@@ -63,13 +64,10 @@ export const TOOLS: Record<ToolId, Tool> = {
     id: 'remove-password',
     heading: { title: 'Remove password', icon: 'lock-open-variant-outline', tone: 'amber' },
     description: 'Make an unlocked copy',
+    isEncryptedOnly: true,
   },
 };
 
-export function canUseTool(toolId: ToolId, document: Document): boolean {
-  return toolId !== 'remove-password' || document.isEncrypted;
-}
-
 export function listTools(document: Document): Tool[] {
-  return Object.values(TOOLS).filter((tool) => canUseTool(tool.id, document));
+  return Object.values(TOOLS).filter((tool) => !tool.isEncryptedOnly || document.isEncrypted);
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -39,7 +40,9 @@ export interface SheetProps {
 
 export function Sheet({ isVisible, ...props }: SheetProps): ReactNode {
   const isMotionReduced = useReducedMotion();
-  if (!isVisible) return null;
+  // A modal is a window of its own, which would cover a screen that opens above its owner.
+  const isFocused = useIsFocused();
+  if (!isVisible || !isFocused) return null;
   return (
     <Modal
       transparent

@@ -1,0 +1,51 @@
+import { useState, type ReactNode } from 'react';
+
+import { Footer } from '@/components/ui/Footer';
+import { ToolbarButton } from '@/components/ui/ToolbarButton';
+import { useDocumentNavigation } from '@/hooks/useDocumentNavigation';
+import type { DocumentSelection } from '@/hooks/useDocumentSelection';
+import { useShareDocuments } from '@/hooks/useShareDocuments';
+
+import { DeleteDocumentsSheet } from './DeleteDocumentsSheet';
+
+export function SelectionToolbar({ selection }: { selection: DocumentSelection }): ReactNode {
+  const { openTool } = useDocumentNavigation();
+  const shareDocuments = useShareDocuments();
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const { documents } = selection;
+
+  function mergeDocuments(): void {
+    const [firstId, ...otherIds] = documents.map(({ id }) => id);
+    if (firstId === undefined) return;
+    selection.clear();
+    openTool(firstId, 'pages', { append: otherIds.join(',') });
+  }
+
+  return (
+    <Footer isToolbar>
+      <ToolbarButton
+        icon="share-variant-outline"
+        label="Share"
+        onPress={() => shareDocuments(documents)}
+      />
+      <ToolbarButton
+        icon="call-merge"
+        label="Merge"
+        isDisabled={documents.length < 2}
+        onPress={mergeDocuments}
+      />
+      <ToolbarButton
+        icon="trash-can-outline"
+        label="Delete"
+        onPress={() => setIsConfirmingDeletion(true)}
+      />
+      {isConfirmingDeletion && (
+        <DeleteDocumentsSheet
+          documents={documents}
+          onClose={() => setIsConfirmingDeletion(false)}
+          onConfirm={selection.clear}
+        />
+      )}
+    </Footer>
+  );
+}

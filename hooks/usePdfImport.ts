@@ -1,0 +1,116 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import type { JobContext } from '@/lib/documents/context';
+import type { Document } from '@/lib/model/document';
+import { hasErrorCode } from '@/lib/model/errors';
+import type { ExternalFile } from '@/lib/services/fileStore';
+import { formatCount } from '@/lib/text/format';
+import { offerImportPassword } from '@/stores/importPassword';
+import { showErrorToast, showToast } from '@/stores/toast';
+
+import { playErrorHaptic, playSuccessHaptic } from './haptics';
+import { useJob, type Job } from './useJob';
+import { useServices } from './useServices';
+import { useSystemActivity } from './useSystemActivity';
+
+interface PasswordRequest {
+  fileName: string;
+  wasIncorrect: boolean;
+  /** Null skips the file. */
+  answer(password: string | null): void;
+}
+
+interface ImportFailure {
+  file: ExternalFile;
+  error: unknown;
+}
+
+export interface PdfImport {
+  job: Job;
+  passwordRequest: PasswordRequest | null;
+  /** The oldest failure that the user has not dismissed. */
+  failure: ImportFailure | null;
+  pickPdf(): void;
+  importFiles(files: ExternalFile[]): void;
+  dismissFailure(): void;
+}
+
+/** Imports PDFs one after another. A single one opens in the Viewer. */
+export function usePdfImport(): PdfImport {
+  const { filePicker } = useServices();
+  const job = useJob();
+  const launchActivity = useSystemActivity();
+  const [passwordRequest, setPasswordRequest] = useState<PasswordRequest | null>(null);
+  const [failures, setFailures] = useState<ImportFailure[]>([]);
+
+  async function requestPassword(fileName: string, wasIncorrect: boolean): Promise<string | null> {
+    const password = await new Promise<string | null>((answer) =>
+      setPasswordRequest({ fileName, wasIncorrect, answer }),
+    );
+    setPasswordRequest(null);
+    return password;
+  }
+
+  async function importFile(
+    context: JobContext,
+    file: ExternalFile,
+    willOpen: boolean,
+  ): Promise<Document> {
+    const { importPdf } = await import('@/lib/features/import/importPdf');
+    let password: string | null = null;
+    const document = await importPdf(context, file, async ({ wasIncorrect }) => {
+      await context.yieldControl();
+      password = await requestPassword(file.name, wasIncorrect);
+      return password;
+    });
+    if (willOpen && password !== null) offerImportPassword(document.id, password);
+    return document;
+  }
+
+  /** One file's failure does not stop the others. */
+  async function importEachFile(context: JobContext, files: ExternalFile[]): Promise<Document[]> {
+    const documents: Document[] = [];
+    for (const file of files) {
+      try {
+        documents.push(await importFile(context, file, files.length === 1));
+      } catch (error) {
+        if (hasErrorCode(error, 'Cancelled')) {
+          showErrorToast(error);
+        } else {
+          playErrorHaptic();
+          setFailures((current) => [...current, { file, error }]);
+        }
+      }
+    }
+    return documents;
+  }
+
+  function importFiles(files: ExternalFile[]): void {
+    job.start((context) => importEachFile(context, files), {
+      isSilent: true,
+      onSuccess(documents) {
+        const [document] = documents;
+        if (!document) return;
+        playSuccessHaptic();
+        // A push keeps unsaved work on the screen that an incoming file interrupts.
+        if (files.length === 1) router.push(`/document/${document.id}`);
+        else showToast(`${formatCount(documents.length, 'document')} added to your library`);
+      },
+    });
+  }
+
+  async function pickPdf(): Promise<void> {
+    const file = await filePicker.pickPdf();
+    if (file) importFiles([file]);
+  }
+
+  return {
+    job,
+    passwordRequest,
+    failure: failures[0] ?? null,
+    pickPdf: () => launchActivity(pickPdf),
+    importFiles,
+    dismissFailure: () => setFailures((current) => current.slice(1)),
+  };
+}
