@@ -16,11 +16,11 @@ const REDUCED_LONG_SIDE_PX = 1280;
 /** Decodes the file once. Skia's lazy image would be decoded per draw when it exceeds the cache. */
 export async function readPageRaster(services: Services, imagePath: string): Promise<SkImage> {
   const bytes = await services.fileStore.readFile(imagePath);
-  const image = await withRaster(decodeRaster(services.graphics, bytes), (lazyImage) =>
-    lazyImage.makeNonTextureImage(),
+  return withRaster(decodeRaster(services.graphics, bytes), (lazyImage) =>
+    drawRaster(services.graphics, getRasterSize(lazyImage), (canvas) =>
+      canvas.drawImage(lazyImage, 0, 0),
+    ),
   );
-  if (!image) throw new AppError('Corrupt', `Skia cannot decode ${imagePath}`);
-  return image;
 }
 
 /** Draws `image` on white, through the transform that `applyTransform` sets on the canvas. */
