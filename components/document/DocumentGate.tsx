@@ -1,0 +1,53 @@
+import { type ReactNode, use } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { ErrorView } from '@/components/ui/ErrorView';
+import { LoadingView } from '@/components/ui/LoadingView';
+import { StateView } from '@/components/ui/StateView';
+import { ToolFrame } from '@/components/ui/ToolFrame';
+import { useDocumentNavigation } from '@/hooks/useDocumentNavigation';
+
+import { CertificateSignatureSheet } from './CertificateSignatureSheet';
+import { OpeningStateContext } from './DocumentSessionProvider';
+import { UnlockScreen } from './UnlockScreen';
+
+interface DocumentGateProps {
+  routeName: string;
+  children: ReactNode;
+}
+
+/** Mounts a document route once its document is open, and shows what is in the way until then. */
+export function DocumentGate({ routeName, children }: DocumentGateProps): ReactNode {
+  const state = use(OpeningStateContext);
+  const { returnToLibrary } = useDocumentNavigation();
+
+  if (state.status !== 'ready') {
+    const libraryButton = <Button label="Back to library" onPress={returnToLibrary} />;
+    return (
+      <ToolFrame title={state.document?.title ?? ''}>
+        {state.status === 'loading' && <LoadingView label="Opening" />}
+        {state.status === 'failed' && <ErrorView error={state.error}>{libraryButton}</ErrorView>}
+        {state.status === 'deleted' && (
+          <StateView
+            icon="file-remove-outline"
+            tone="slate"
+            title="This document was deleted"
+            message="Any copies made from it are still in your library."
+          >
+            {libraryButton}
+          </StateView>
+        )}
+      </ToolFrame>
+    );
+  }
+
+  // Export can hand over the file as it is, and asks for the password when it needs pages.
+  if (routeName === 'export') return children;
+  if (!state.source) return <UnlockScreen document={state.document} />;
+  return (
+    <>
+      {children}
+      {routeName !== 'index' && <CertificateSignatureSheet source={state.source} />}
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { Image } from 'expo-image';
+import { useCallback, useEffect, useRef, useState } from 'react';
+
+import { useLibrary } from '@/hooks/useLibrary';
+import type { LibraryContext } from '@/lib/documents/context';
+import {
+  assertFileExists,
+  closeDocument,
+  openDocument,
+  type OpenDocument,
+} from '@/lib/documents/openDocument';
+import type { Document } from '@/lib/model/document';
+
+export type OpeningState =
+  | { status: 'loading' | 'deleted'; document?: never }
+  | { status: 'failed'; document?: Document; error: unknown }
+  /** `source` is null while the document is locked. */
+  | { status: 'ready'; document: Document; source: OpenDocument | null };
+
+async function loadDocument(library: LibraryContext, documentId: string): Promise<OpeningState> {
+  let document: Document | undefined;
+  try {
+    document = (await library.repo.documents.findDocument(documentId)) ?? undefined;
+    if (!document) return { status: 'deleted' };
+    assertFileExists(library.services.fileStore, document);
+    const source = document.isEncrypted ? null : await openDocument(library, document, null);
+    return { status: 'ready', document, source };
+  } catch (error) {
+    return { status: 'failed', document, error };
+  }
+}
+
+async function releaseDocument(library: LibraryContext, source: OpenDocument): Promise<void> {
+  // Nothing can be shown at this point, and start-up deletes any file that a failure leaves.
+  await Promise.allSettled([closeDocument(library, source), Image.clearMemoryCache()]);
+}
+
+/**
+ * Opens the document while the caller is mounted. It reads the record once and outside the query
+ * cache: a tool's result stays on screen after the user deletes its source from there.
+ */
+export function useDocumentOpening(documentId: string): {
+  state: OpeningState;
+  unlockDocument(document: Document, typedPassword: string): Promise<OpenDocument>;
+} {
+  const library = useLibrary();
+  const [state, setState] = useState<OpeningState>({ status: 'loading' });
+  const isMounted = useRef(false);
+  const source = state.status === 'ready' ? state.source : null;
+
+  const adoptState = useCallback(
+    (next: OpeningState) => {
+      if (isMounted.current) setState(next);
+      else if (next.status === 'ready' && next.source) void releaseDocument(library, next.source);
+    },
+    [library],
+  );
+
+  useEffect(() => {
+    isMounted.current = true;
+    void loadDocument(library, documentId).then(adoptState);
+    return () => {
+      isMounted.current = false;
+    };
+  }, [library, documentId, adoptState]);
+
+  useEffect(() => {
+    if (source) return () => void releaseDocument(library, source);
+  }, [library, source]);
+
+  const unlockDocument = useCallback(
+    async (document: Document, typedPassword: string) => {
+      const unlockedSource = await openDocument(library, document, typedPassword);
+      adoptState({ status: 'ready', document, source: unlockedSource });
+      return unlockedSource;
+    },
+    [library, adoptState],
+  );
+
+  return { state, unlockDocument };
+}

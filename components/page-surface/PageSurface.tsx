@@ -1,0 +1,192 @@
+import {
+  type ReactNode,
+  type Ref,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useState,
+} from 'react';
+import { PixelRatio, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { scheduleOnUI } from 'react-native-worklets';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useOpenDocument, usePageRenderer } from '@/context/documentSession';
+import { useTheme } from '@/hooks/useTheme';
+import {
+  getMountedRows,
+  getPageRow,
+  getVisibleRect,
+  PAGE_MARGIN,
+  PAGE_WIDTH,
+} from '@/lib/features/viewer/pageLayout';
+import { getVisibleArea, zoomViewport } from '@/lib/features/viewer/viewport';
+
+import { animateViewport } from './animatedViewport';
+import { DraftRect } from './DraftRect';
+import { PAGE_CONTROLS_HEIGHT, PageControls } from './PageControls';
+import type { PageReaderAction } from './PageReader';
+import { PageView } from './PageView';
+import { createSurfaceStore, type SurfaceMode } from './surfaceStore';
+import type { DisplayedPage, DrawingMode, PageLocation, PageSurfaceHandle } from './types';
+import { useAnimatedViewport } from './useAnimatedViewport';
+import { useSurfaceGesture } from './useSurfaceGesture';
+
+const READER_ZOOM_FACTOR = 1.5;
+
+interface PageSurfaceProps {
+  ref?: Ref<PageSurfaceHandle>;
+  /** Read on mount, as are `initialPageIndex` and `hasPageControls`. */
+  mode?: SurfaceMode;
+  initialPageIndex?: number;
+  hasPageControls?: boolean;
+  /** While it is set, one finger draws and two fingers scroll. */
+  drawing?: DrawingMode;
+  /** Returns absolutely positioned plain views. A page-sized canvas would take 105 MB at 400%. */
+  renderOverlay?: (page: DisplayedPage) => ReactNode;
+  onPageChange?: (pageIndex: number) => void;
+  onTap?: (location: PageLocation) => void;
+}
+
+/**
+ * Shows the open document's pages. It moves them with transforms and not with scroll views, which
+ * on Android cannot zoom, pan diagonally, or change their content size and offset in one frame.
+ */
+export function PageSurface({
+  ref,
+  mode = 'continuous',
+  initialPageIndex = 0,
+  hasPageControls = true,
+  drawing,
+  renderOverlay,
+  onPageChange,
+  onTap,
+}: PageSurfaceProps): ReactNode {
+  const { colors } = useTheme();
+  const { pageCount } = useOpenDocument();
+  const renderer = usePageRenderer();
+  const windowSize = useWindowDimensions();
+  const bottomInsetDp = hasPageControls ? PAGE_CONTROLS_HEIGHT : 0;
+
+  // The window's width is nearly always the surface's, so the first render starts before layout.
+  const [store] = useState(() =>
+    createSurfaceStore({
+      mode,
+      pageCount,
+      pageSizes: renderer.pageSizes,
+      initialPageIndex,
+      initialSize: { widthDp: windowSize.width, heightDp: windowSize.height, bottomInsetDp },
+    }),
+  );
+  const { layout, bounds, firstIndex, lastIndex, currentPageIndex, settledView } = useStore(
+    store,
+    useShallow(({ layout, bounds, visibleRange, currentPageIndex, settledView }) => {
+      return { layout, bounds, ...visibleRange, currentPageIndex, settledView };
+    }),
+  );
+  const { jumpTo, resizeSurface, applyPageSize } = store.getState();
+  const viewport = useAnimatedViewport(store);
+  const { gesture, draft } = useSurfaceGesture(store, viewport, drawing, onTap);
+
+  useEffect(() => renderer.subscribeToPageSizes(applyPageSize), [renderer, applyPageSize]);
+
+  const reportPageChange = useEffectEvent((pageIndex: number) => onPageChange?.(pageIndex));
+  useEffect(() => reportPageChange(currentPageIndex), [currentPageIndex]);
+
+  useImperativeHandle(ref, () => ({
+    jumpToPage: (pageIndex) => jumpTo({ pageIndex }),
+    jumpToRect: (pageIndex, rect) => jumpTo({ pageIndex, rect }),
+    getVisibleCenter() {
+      const state = store.getState();
+      const row = getPageRow(state.layout, state.currentPageIndex);
+      const { x, y, w, h } = getVisibleRect(row, getVisibleArea(state.viewport, state.bounds));
+      return { pageIndex: row.pageIndex, point: { x: x + w / 2, y: y + h / 2 } };
+    },
+  }));
+
+  const zoomTo = useCallback(
+    (zoom: number) => {
+      const state = store.getState();
+      const center = { x: state.bounds.widthDp / 2, y: state.bounds.heightDp / 2 };
+      state.clearJumpTarget();
+      const zoomedViewport = zoomViewport(state.viewport, zoom, center, state.bounds);
+      scheduleOnUI(animateViewport, viewport, zoomedViewport);
+    },
+    [store, viewport],
+  );
+
+  const runReaderAction = useCallback(
+    (action: PageReaderAction) => {
+      const state = store.getState();
+      if (action === 'nextPage') state.jumpTo({ pageIndex: state.currentPageIndex + 1 });
+      if (action === 'previousPage') state.jumpTo({ pageIndex: state.currentPageIndex - 1 });
+      if (action === 'zoomIn') zoomTo(READER_ZOOM_FACTOR / state.viewport.span);
+      if (action === 'zoomOut') zoomTo(1 / READER_ZOOM_FACTOR / state.viewport.span);
+    },
+    [store, zoomTo],
+  );
+
+  const renderPageOverlay = useCallback(
+    (page: DisplayedPage) => (
+      <>
+        {renderOverlay?.(page)}
+        {drawing &&
+          draft?.pageIndex === page.pageIndex &&
+          (drawing.renderDraft?.(draft, page) ?? (
+            <DraftRect rect={draft.rect} color={drawing.color} />
+          ))}
+      </>
+    ),
+    [renderOverlay, drawing, draft],
+  );
+
+  const imageWidthPx = PixelRatio.getPixelSizeForLayoutSize(
+    (bounds.widthDp * PAGE_WIDTH) / (PAGE_WIDTH + 2 * PAGE_MARGIN),
+  );
+
+  return (
+    <View style={[styles.container, { backgroundColor: colors.pageBackdrop }]}>
+      <GestureDetector gesture={gesture}>
+        <View
+          testID="page-surface"
+          collapsable={false}
+          style={styles.container}
+          onLayout={({ nativeEvent: { layout: size } }) => {
+            if (size.width === 0 || size.height === 0) return;
+            resizeSurface({ widthDp: size.width, heightDp: size.height, bottomInsetDp });
+          }}
+        >
+          {getMountedRows(layout, { firstIndex, lastIndex }).map((row) => (
+            <PageView
+              key={row.pageIndex}
+              row={row}
+              viewport={viewport}
+              fitScale={bounds.fitScale}
+              imageWidthPx={imageWidthPx}
+              settledView={settledView}
+              isVisible={row.pageIndex >= firstIndex && row.pageIndex <= lastIndex}
+              renderOverlay={renderPageOverlay}
+              onReaderAction={runReaderAction}
+            />
+          ))}
+        </View>
+      </GestureDetector>
+      {hasPageControls && (
+        <PageControls
+          mode={mode}
+          pageIndex={currentPageIndex}
+          pageCount={pageCount}
+          zoom={settledView.zoom}
+          onJump={(pageIndex) => jumpTo({ pageIndex })}
+          onFit={() => zoomTo(1)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,23 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { createJobContext } from '@/lib/documents/context';
+import type { OpenDocument } from '@/lib/documents/openDocument';
+
+import { useLibrary } from './useLibrary';
+
+/** Checks in the background, and is false until it knows. An unreadable file fails in its job. */
+export function useHasCertificateSignature(source: OpenDocument | null): boolean {
+  const library = useLibrary();
+  const { data } = useQuery({
+    queryKey: ['certificate-signature', source?.document.id],
+    enabled: source !== null,
+    // A cached query would retain this function, and through it the password.
+    gcTime: 0,
+    queryFn: async ({ signal }) => {
+      const { detectCertificateSignature } =
+        await import('@/lib/features/viewer/detectCertificateSignature');
+      return source && detectCertificateSignature(createJobContext(library, { signal }), source);
+    },
+  });
+  return data === true;
+}
