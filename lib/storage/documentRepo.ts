@@ -1,23 +1,21 @@
 import type { Annotation } from '@/lib/model/annotation';
-import type { Document, DocumentSortOrder } from '@/lib/model/document';
+import type { Document } from '@/lib/model/document';
 import type { OcrResult, PageOcrResult } from '@/lib/model/ocrResult';
 import type { SqlValue } from '@/lib/services/sqlDatabase';
 import { foldText } from '@/lib/text/foldText';
 
 import { createAnnotationRow } from './annotationRepo';
 import type { Database } from './database';
-import { createDocumentRow, ORDER_BY_SQL, parseDocumentRow, type DocumentRow } from './documentRow';
+import {
+  getFilterSql,
+  getOrderSql,
+  getPagingParameters,
+  type DocumentListOptions,
+} from './documentListOptions';
+import { createDocumentRow, parseDocumentRow, type DocumentRow } from './documentRow';
 import type { LibraryPaths } from './libraryPaths';
 import { saveRow } from './saveRow';
 import { deletePageTexts } from './textIndexRepo';
-
-export interface DocumentListOptions {
-  sortOrder?: DocumentSortOrder;
-  isFavouritesOnly?: boolean;
-  /** Defaults to no limit. */
-  limit?: number;
-  offset?: number;
-}
 
 export interface DocumentRecord {
   document: Document;
@@ -44,10 +42,9 @@ export class DocumentRepo {
   }
 
   listDocuments(options: DocumentListOptions = {}): Promise<Document[]> {
-    const { sortOrder = 'date', isFavouritesOnly = false, limit = -1, offset = 0 } = options;
     return this.selectDocuments(
-      `WHERE is_favourite >= ? ORDER BY ${ORDER_BY_SQL[sortOrder]} LIMIT ? OFFSET ?`,
-      [Number(isFavouritesOnly), limit, offset],
+      `WHERE ${getFilterSql(options)} ORDER BY ${getOrderSql(options)} LIMIT ? OFFSET ?`,
+      getPagingParameters(options),
     );
   }
 
@@ -55,7 +52,7 @@ export class DocumentRepo {
   listAncestors(documentId: string): Promise<Document[]> {
     return this.selectDocuments(
       `WHERE id IN (SELECT ancestor_id FROM document_ancestors WHERE document_id = ?)
-       ORDER BY ${ORDER_BY_SQL.date}`,
+       ORDER BY ${getOrderSql({ sortOrder: 'date' })}`,
       [documentId],
     );
   }

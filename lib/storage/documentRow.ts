@@ -1,4 +1,4 @@
-import type { Document, DocumentSortOrder, Operation } from '@/lib/model/document';
+import type { Document, Operation } from '@/lib/model/document';
 import { foldText } from '@/lib/text/foldText';
 
 import type { LibraryPaths } from './libraryPaths';
@@ -22,12 +22,6 @@ export type DocumentRow = {
   thumbnail_path: string | null;
   is_favourite: number;
   last_page_index: number;
-};
-
-export const ORDER_BY_SQL: Record<DocumentSortOrder, string> = {
-  date: 'created_at DESC, row_id DESC',
-  name: 'folded_title, row_id',
-  size: 'size_bytes DESC, row_id DESC',
 };
 
 export function parseDocumentRow(row: DocumentRow, paths: LibraryPaths): Document {

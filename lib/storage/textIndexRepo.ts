@@ -3,8 +3,13 @@ import type { SqlDatabase } from '@/lib/services/sqlDatabase';
 import { foldText } from '@/lib/text/foldText';
 
 import type { Database } from './database';
-import type { DocumentListOptions } from './documentRepo';
-import { ORDER_BY_SQL, parseDocumentRow, type DocumentRow } from './documentRow';
+import {
+  getFilterSql,
+  getOrderSql,
+  getPagingParameters,
+  type DocumentListOptions,
+} from './documentListOptions';
+import { parseDocumentRow, type DocumentRow } from './documentRow';
 import { createIndexedText, createMatchExpression } from './ftsText';
 import type { LibraryPaths } from './libraryPaths';
 
@@ -73,9 +78,8 @@ export class TextIndexRepo {
 
   /** Finds the documents that have all `words` in their title or on one page, title matches first. */
   async searchDocuments(words: string[], options: DocumentListOptions): Promise<DocumentMatch[]> {
-    const { sortOrder = 'date', isFavouritesOnly = false, limit = -1, offset = 0 } = options;
     const isTitleMatchSql = words.map(() => 'instr(folded_title, ?)').join(' AND ');
-    const orderBySql = `is_title_match DESC, ${ORDER_BY_SQL[sortOrder]}`;
+    const orderBySql = `is_title_match DESC, ${getOrderSql(options)}`;
     const rows = await this.database.query<
       DocumentRow & { page_rowid: number | null; page_text: string | null }
     >(
@@ -85,18 +89,12 @@ export class TextIndexRepo {
        ), results AS (
          SELECT *, (${isTitleMatchSql}) > 0 AS is_title_match
          FROM documents LEFT JOIN page_matches USING (row_id)
-         WHERE is_favourite >= ? AND (is_title_match OR page_rowid NOT NULL)
+         WHERE ${getFilterSql(options)} AND (is_title_match OR page_rowid NOT NULL)
          ORDER BY ${orderBySql} LIMIT ? OFFSET ?
        )
        SELECT *, (SELECT text FROM page_texts WHERE rowid = page_rowid) AS page_text
        FROM results ORDER BY ${orderBySql}`,
-      [
-        createMatchExpression(words),
-        ...words.map(foldText),
-        Number(isFavouritesOnly),
-        limit,
-        offset,
-      ],
+      [createMatchExpression(words), ...words.map(foldText), ...getPagingParameters(options)],
     );
     return rows.map((row) => ({
       document: parseDocumentRow(row, this.paths),

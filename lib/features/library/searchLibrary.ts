@@ -1,6 +1,6 @@
 import type { LibraryContext } from '@/lib/documents/context';
 import type { Document } from '@/lib/model/document';
-import type { DocumentListOptions } from '@/lib/storage/documentRepo';
+import type { DocumentListOptions } from '@/lib/storage/documentListOptions';
 
 import { createSnippet, type Snippet } from './createSnippet';
 
