@@ -1,5 +1,7 @@
 import { PDFRawStream, PDFStream, type PDFContext, type PDFDict } from 'pdf-lib';
 
+import type { FileStore } from '@/lib/services/fileStore';
+
 export type ReadBytes = (offset: number, length: number) => Uint8Array;
 
 /** A stream whose encoded data stays on disk until it is read. */
@@ -24,6 +26,23 @@ export class FileStream extends PDFStream {
   override clone(context?: PDFContext): PDFStream {
     return copyStream(this, this.dict.clone(context));
   }
+}
+
+/** Opens the file for each read, so that thousands of streams hold no file descriptors. */
+export function createFileReader(fileStore: FileStore, path: string): ReadBytes {
+  return (offset, length) => {
+    const reader = fileStore.openReader(path);
+    try {
+      return reader.readBytes(offset, length);
+    } finally {
+      reader.close();
+    }
+  };
+}
+
+/** Returns a stream whose data is the file at `path`, which must exist until the PDF is written. */
+export function createFileStream(dict: PDFDict, fileStore: FileStore, path: string): PDFStream {
+  return new FileStream(dict, fileStore.getFileSize(path), createFileReader(fileStore, path));
 }
 
 /** Returns a stream with the data of `stream` and the dictionary `dict`. The data is shared. */

@@ -1,10 +1,10 @@
 import { PDFRawStream, type PDFDict, type PDFRef } from 'pdf-lib';
 
 import type { PixelSize } from '@/lib/model/geometry';
-import { FileStream } from '@/lib/pdf/fileStream';
+import { createFileReader, createFileStream } from '@/lib/pdf/fileStream';
 import type { DictLiteral } from '@/lib/pdf/objects';
 import type { PdfFile } from '@/lib/pdf/pdfFile';
-import type { FileReader, FileStore } from '@/lib/services/fileStore';
+import type { FileStore } from '@/lib/services/fileStore';
 
 import { readJpegHeader, type JpegHeader } from './readJpegHeader';
 
@@ -33,23 +33,8 @@ export function embedJpegFile(
   path: string,
   entries: DictLiteral = {},
 ): PdfImage {
-  function withReader<Result>(read: (reader: FileReader) => Result): Result {
-    const reader = fileStore.openReader(path);
-    try {
-      return read(reader);
-    } finally {
-      reader.close();
-    }
-  }
-
-  const header = withReader((reader) =>
-    readJpegHeader((offset, length) => reader.readBytes(offset, length)),
-  );
-  const stream = new FileStream(
-    createImageDict(pdf, header, entries),
-    fileStore.getFileSize(path),
-    (offset, length) => withReader((reader) => reader.readBytes(offset, length)),
-  );
+  const header = readJpegHeader(createFileReader(fileStore, path));
+  const stream = createFileStream(createImageDict(pdf, header, entries), fileStore, path);
   return { ref: pdf.context.register(stream), widthPx: header.widthPx, heightPx: header.heightPx };
 }
 
