@@ -2,18 +2,10 @@ import { readFileSync } from 'node:fs';
 
 import { memoizeLoader } from '@/dev/common/memoizeLoader';
 import { createParagraphFonts } from '@/dev/common/paragraphFonts';
-import type { BundledFontFamily, Graphics } from '@/lib/services/graphics';
+import type { Graphics } from '@/lib/services/graphics';
 
+import { BUNDLED_FONT_FILES, findSystemFonts } from './fontFiles';
 import { requirePackage } from './requirePackage';
-import { findSystemFonts } from './systemFonts';
-
-const BUNDLED_FONT_FILES: Record<BundledFontFamily, string> = {
-  Inter: '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
-  'Inter Bold': '@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf',
-  'Dancing Script': '@expo-google-fonts/dancing-script/400Regular/DancingScript_400Regular.ttf',
-  'Great Vibes': '@expo-google-fonts/great-vibes/400Regular/GreatVibes_400Regular.ttf',
-  Caveat: '@expo-google-fonts/caveat/400Regular/Caveat_400Regular.ttf',
-};
 
 function readFonts(fileByFamily: Record<string, string>): Record<string, Uint8Array> {
   return Object.fromEntries(

@@ -1,4 +1,14 @@
-const { existsSync } = require('node:fs');
+import { existsSync } from 'node:fs';
+
+import type { BundledFontFamily } from '@/lib/services/graphics';
+
+export const BUNDLED_FONT_FILES: Record<BundledFontFamily, string> = {
+  Inter: '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
+  'Inter Bold': '@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf',
+  'Dancing Script': '@expo-google-fonts/dancing-script/400Regular/DancingScript_400Regular.ttf',
+  'Great Vibes': '@expo-google-fonts/great-vibes/400Regular/GreatVibes_400Regular.ttf',
+  Caveat: '@expo-google-fonts/caveat/400Regular/Caveat_400Regular.ttf',
+};
 
 /** Files of Debian's fonts-noto-core and fonts-noto-cjk: the families that Android falls back to. */
 const FONT_PATH_BY_FAMILY = {
@@ -16,11 +26,9 @@ const FONT_PATH_BY_FAMILY = {
   'Noto Color Emoji': '/usr/share/fonts/truetype/noto/NotoColorEmoji.ttf',
 };
 
-/** @returns {Record<string, string>} The path of each fallback family that is installed. */
-function findSystemFonts() {
+/** Returns the path of each fallback family that is installed. */
+export function findSystemFonts(): Record<string, string> {
   return Object.fromEntries(
     Object.entries(FONT_PATH_BY_FAMILY).filter(([, path]) => existsSync(path)),
   );
 }
-
-module.exports = { findSystemFonts };

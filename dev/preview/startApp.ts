@@ -1,0 +1,25 @@
+import { registerRootComponent } from 'expo';
+
+import type { BrowserServices } from '@/dev/browser/services';
+import { createRoot } from '@/context/createRoot';
+
+import { connectControlPanel, SAMPLES_QUERY } from './controlPanel';
+import { createPreviewControl } from './previewControl';
+import { installBackHandler } from './systemBack';
+
+/** Leaves the first screen time to load before the larger files are fetched. */
+const PRELOAD_DELAY_MS = 3000;
+
+export async function startApp(services: BrowserServices): Promise<void> {
+  const control = createPreviewControl(services);
+  window.previewControl = control;
+  installBackHandler();
+  connectControlPanel(control);
+  if (location.search === SAMPLES_QUERY) {
+    history.replaceState(null, '', '/');
+    await control.importSamples();
+  }
+  await window.beforeAppStart?.();
+  registerRootComponent(createRoot(services));
+  setTimeout(control.preloadVendorFiles, PRELOAD_DELAY_MS);
+}

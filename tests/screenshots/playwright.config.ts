@@ -1,0 +1,11 @@
+import { defineConfig } from '@playwright/test';
+
+import baseConfig from '../../playwright.config';
+
+export default defineConfig({
+  ...baseConfig,
+  testDir: '.',
+  outputDir: '../../test-results',
+  timeout: 300_000,
+  use: { ...baseConfig.use, deviceScaleFactor: 2 },
+});
