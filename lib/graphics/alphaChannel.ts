@@ -8,18 +8,24 @@ import { drawRaster, getRasterSize } from './raster';
 
 type Dimension = 'widthPx' | 'heightPx';
 
+const ALPHA_BYTE_OFFSET = 3;
+
 /** Returns one byte per pixel, row by row. */
 export function readAlphaChannel({ AlphaType, ColorType }: Graphics, image: SkImage): Uint8Array {
   const width = image.width();
   const height = image.height();
-  const alphaValues = image.readPixels(0, 0, {
+  // CanvasKit cannot read Alpha_8.
+  const rgbaBytes = image.readPixels(0, 0, {
     width,
     height,
-    colorType: ColorType.Alpha_8,
+    colorType: ColorType.RGBA_8888,
     alphaType: AlphaType.Premul,
   });
-  if (!alphaValues) throw new AppError('OutOfMemory', `Cannot read ${width} x ${height} pixels`);
-  return alphaValues as Uint8Array;
+  if (!rgbaBytes) throw new AppError('OutOfMemory', `Cannot read ${width} x ${height} pixels`);
+  // The shift makes alpha the low byte of each little-endian word, and the narrowing conversion
+  // keeps only that byte. Both run in the engine's native code.
+  rgbaBytes.copyWithin(0, ALPHA_BYTE_OFFSET);
+  return new Uint8Array(new Uint32Array(rgbaBytes.buffer, 0, width * height));
 }
 
 /**
