@@ -1,3 +1,4 @@
+import type { Document } from '@/lib/model/document';
 import type { PageRect } from '@/lib/model/geometry';
 
 export interface RedactionMark {
@@ -15,6 +16,14 @@ export interface RedactionTerm {
 export interface Redaction {
   marks: RedactionMark[];
   terms: RedactionTerm[];
+}
+
+export interface RedactionResult {
+  document: Document;
+  rasterizedPageCount: number;
+  /** Counts the app's own annotations, not those of the PDF. */
+  removedAnnotationCount: number;
+  isTitleChanged: boolean;
 }
 
 /** Returns the rectangles of each marked page, in ascending order of page index. */

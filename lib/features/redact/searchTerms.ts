@@ -1,0 +1,64 @@
+import type { JobContext } from '@/lib/documents/context';
+import type { OpenDocument } from '@/lib/documents/openDocument';
+import type { PageRect } from '@/lib/model/geometry';
+import { startPage } from '@/lib/model/job';
+
+import type { DocumentText, PageText } from './documentText';
+import {
+  findExactRects,
+  findRecognizedMatches,
+  findRecognizedRects,
+  padRect,
+} from './findTermRects';
+import { containsAnyTerm, type TermSearch } from './termSearch';
+
+const ANNOTATION_PADDING_RATIO = 0.05;
+
+async function findPageRects(
+  { services: { pdfEngine } }: JobContext,
+  handle: number,
+  pageIndex: number,
+  page: PageText,
+  term: string,
+): Promise<PageRect[]> {
+  const { recognizedCharacters } = page;
+  const isInText = findRecognizedMatches(page.text, term).length > 0;
+  const isInPixels = findRecognizedMatches(recognizedCharacters?.text ?? '', term).length > 0;
+  const annotations = page.annotations.filter(({ text }) => containsAnyTerm(text, [term]));
+  if (!isInText && !isInPixels && annotations.length === 0) return [];
+
+  const pageSize = await pdfEngine.getPageSize(handle, pageIndex);
+  const rects = annotations.map(({ rect }) => padRect(rect, pageSize, ANNOTATION_PADDING_RATIO));
+  if (isInText) {
+    const characters = await pdfEngine.extractPageCharacters(handle, pageIndex);
+    const findRects = page.isTextLayer ? findRecognizedRects : findExactRects;
+    rects.push(...findRects(characters, term, pageSize));
+  }
+  if (recognizedCharacters)
+    rects.push(...findRecognizedRects(recognizedCharacters, term, pageSize));
+  return rects;
+}
+
+/** Returns, for each of `terms`, a mark over every occurrence in the document. */
+export async function searchTerms(
+  context: JobContext,
+  { document, handle }: OpenDocument,
+  { pages }: DocumentText,
+  terms: string[],
+): Promise<TermSearch[]> {
+  const annotations = await context.repo.annotations.listAnnotations(document.id);
+  const searches = terms.map<TermSearch>((text) => ({
+    text,
+    marks: [],
+    noteCount: annotations.filter((note) => containsAnyTerm(note.text ?? '', [text])).length,
+    isInTitle: containsAnyTerm(document.title, [text]),
+  }));
+  for (const [pageIndex, page] of pages.entries()) {
+    for (const search of searches) {
+      await startPage(context, pageIndex, pages.length);
+      const rects = await findPageRects(context, handle, pageIndex, page, search.text);
+      for (const rect of rects) search.marks.push({ pageIndex, rect });
+    }
+  }
+  return searches;
+}
