@@ -33,7 +33,8 @@ export interface DrawingMode {
 
 export interface PageSurfaceHandle {
   jumpToPage(pageIndex: number): void;
-  jumpToRect(pageIndex: number, rect: PageRect): void;
+  /** Without a `rect` it shows the top of the page. */
+  jumpToRect(pageIndex: number, rect: PageRect | undefined): void;
   /** Returns the centre of the visible part of the current page. */
   getVisibleCenter(): PageLocation;
 }
