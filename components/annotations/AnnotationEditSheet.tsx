@@ -44,7 +44,12 @@ export function AnnotationEditSheet(props: AnnotationEditSheetProps): ReactNode 
           {isNew ? (
             <Button label="Cancel" variant="secondary" onPress={requestClose} />
           ) : (
-            <Button label="Delete" icon="trash-can-outline" variant="secondary" onPress={onDelete} />
+            <Button
+              label="Delete"
+              icon="trash-can-outline"
+              variant="secondary"
+              onPress={onDelete}
+            />
           )}
           <Button
             label="Save"

@@ -30,8 +30,14 @@ function NoteMarker({ note, page, onPress }: NoteMarkerProps): ReactNode {
     height: targetSize,
   };
   return (
-    <OverlayButton label={`Note: ${note.text}`} style={[styles.target, targetStyle]} onPress={onPress}>
-      <View style={[styles.disc, { width: diameter, height: diameter, backgroundColor: note.color }]}>
+    <OverlayButton
+      label={`Note: ${note.text}`}
+      style={[styles.target, targetStyle]}
+      onPress={onPress}
+    >
+      <View
+        style={[styles.disc, { width: diameter, height: diameter, backgroundColor: note.color }]}
+      >
         {NOTE_GLYPH_RECTS.map((rect) => (
           <View key={rect.y} style={[getRectStyle(rect), styles.glyph]} />
         ))}

@@ -34,7 +34,11 @@ export function AnnotationRow(props: AnnotationRowProps): ReactNode {
 
   return (
     <Row gap={0} style={cardStyle}>
-      <Touchable accessibilityHint="Shows it on the page" style={styles.body} onPress={props.onJump}>
+      <Touchable
+        accessibilityHint="Shows it on the page"
+        style={styles.body}
+        onPress={props.onJump}
+      >
         <View style={[styles.colorBar, { backgroundColor: color }]} />
         <View style={styles.labels}>
           <Text variant="caption" color="textSecondary">

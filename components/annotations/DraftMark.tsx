@@ -18,5 +18,7 @@ export function DraftMark({ type, color, drag }: DraftMarkProps): ReactNode {
   const { data } = useQuery(usePageTextQuery()(drag.pageIndex));
   if (!data) return null;
   const { lines, pageSize } = data;
-  return <Mark geometry={snapMark(type, lines, drag, pageSize)} color={color} pageSize={pageSize} />;
+  return (
+    <Mark geometry={snapMark(type, lines, drag, pageSize)} color={color} pageSize={pageSize} />
+  );
 }

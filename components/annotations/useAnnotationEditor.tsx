@@ -1,4 +1,4 @@
-import { useQueries, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { DrawingMode, PageDrag, PageLocation } from '@/components/page-surface/types';
@@ -44,7 +44,7 @@ export function useAnnotationEditor(currentPageIndex: number): AnnotationEditor 
   const markType = activeType === 'note' ? null : activeType;
 
   // Loaded ahead, so that a drag snaps from its first frame.
-  useQueries({ queries: markType ? [getPageTextQuery(currentPageIndex)] : [] });
+  useQuery({ ...getPageTextQuery(currentPageIndex), enabled: markType !== null });
 
   function createAnnotation(pageIndex: number, geometry: MarkGeometry): Annotation {
     return {

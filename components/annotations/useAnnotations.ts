@@ -60,11 +60,21 @@ export function useAnnotations(documentId: string): AnnotationList {
 
   function getFailure(): AnnotationFailure | null {
     if (save.isError) {
-      return { summary: "Your change wasn't saved", error: save.error, retry: () => save.mutate(save.variables), dismiss: save.reset };
+      return {
+        summary: "Your change wasn't saved",
+        error: save.error,
+        retry: () => save.mutate(save.variables),
+        dismiss: save.reset,
+      };
     }
     const { error, refetch } = query;
     if (!error || error === dismissedError) return null;
-    return { summary: "Annotations couldn't be loaded", error, retry: () => void refetch(), dismiss: () => setDismissedError(error) };
+    return {
+      summary: "Annotations couldn't be loaded",
+      error,
+      retry: () => void refetch(),
+      dismiss: () => setDismissedError(error),
+    };
   }
 
   return {

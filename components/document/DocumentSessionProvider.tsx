@@ -1,12 +1,11 @@
 import { createContext, type ReactNode, useMemo, useState } from 'react';
 
-import { Sheet } from '@/components/ui/Sheet';
 import { type DocumentSession, DocumentSessionContext } from '@/context/documentSession';
 import { useServices } from '@/hooks/useServices';
 import type { OpenDocument } from '@/lib/documents/openDocument';
 import { PageRenderer } from '@/lib/features/viewer/pageRenderer';
 
-import { UNLOCK_MESSAGE, UNLOCK_TITLE, UnlockForm } from './UnlockForm';
+import { UnlockSheet } from './UnlockSheet';
 import { type OpeningState, useDocumentOpening } from './useDocumentOpening';
 
 export const OpeningStateContext = createContext<OpeningState>({ status: 'loading' });
@@ -50,14 +49,7 @@ export function DocumentSessionProvider({
     <OpeningStateContext value={state}>
       <DocumentSessionContext value={session}>
         {children}
-        <Sheet
-          isVisible={unlockRequest !== null}
-          onClose={() => finishUnlockRequest(null)}
-          title={UNLOCK_TITLE}
-          subtitle={UNLOCK_MESSAGE}
-        >
-          <UnlockForm onUnlock={finishUnlockRequest} />
-        </Sheet>
+        {unlockRequest && <UnlockSheet onFinish={finishUnlockRequest} />}
       </DocumentSessionContext>
     </OpeningStateContext>
   );

@@ -10,6 +10,7 @@ import {
   type OpenDocument,
 } from '@/lib/documents/openDocument';
 import type { Document } from '@/lib/model/document';
+import { takeImportPassword } from '@/stores/importPassword';
 
 export type OpeningState =
   | { status: 'loading' | 'deleted'; document?: never }
@@ -23,7 +24,9 @@ async function loadDocument(library: LibraryContext, documentId: string): Promis
     document = (await library.repo.documents.findDocument(documentId)) ?? undefined;
     if (!document) return { status: 'deleted' };
     assertFileExists(library.services.fileStore, document);
-    const source = document.isEncrypted ? null : await openDocument(library, document, null);
+    const password = takeImportPassword(documentId);
+    const isLocked = document.isEncrypted && password === null;
+    const source = isLocked ? null : await openDocument(library, document, password);
     return { status: 'ready', document, source };
   } catch (error) {
     return { status: 'failed', document, error };

@@ -9,7 +9,6 @@ import { moveRect, resizeRect, scaleRect } from '@/lib/features/viewer/editRect'
 import type { PagePoint, PageRect } from '@/lib/model/geometry';
 
 import { TAP_SLOP_DP } from './createViewportGestures';
-import { getRectStyle } from './getRectStyle';
 import { OverlayButton } from './OverlayButton';
 import type { DisplayedPage } from './types';
 
@@ -17,7 +16,7 @@ import type { DisplayedPage } from './types';
 const DRAG_SLOP_DP = 2;
 const HANDLE_SIZE = 24;
 /** How far a handle's touch target reaches into the box. The rest lies outside it. */
-const HANDLE_OVERLAP = 8;
+const MAX_HANDLE_OVERLAP = 8;
 const DELETE_HANDLE_COLOR = '#475569';
 const ACTION_MOVE_STEP = 0.02;
 const ACTION_RESIZE_STEP = 0.1;
@@ -103,25 +102,41 @@ export function EditableBox(props: EditableBoxProps): ReactNode {
   };
 
   const { x, y, w, h } = draftRect ?? rect;
+  const widthDp = w * page.widthDp;
+  const heightDp = h * page.heightDp;
+  // A small box gets a larger touch area, and its handles move outwards to leave that area free.
+  const minTouchSize = isSelected ? TOUCH_TARGET_SIZE : TOUCH_TARGET_SIZE / 2;
+  const paddingHorizontal = Math.max(0, (minTouchSize - widthDp) / 2);
+  const paddingVertical = Math.max(0, (minTouchSize - heightDp) / 2);
+  const handleOverlap = Math.min(MAX_HANDLE_OVERLAP, Math.min(widthDp, heightDp) / 4);
   const getHandleStyle = (corner: PagePoint, offset: number): ViewStyle => ({
     left: corner.x * page.widthDp + offset,
     top: corner.y * page.heightDp + offset,
   });
+  const touchAreaStyle: ViewStyle = {
+    position: 'absolute',
+    left: x * page.widthDp - paddingHorizontal,
+    top: y * page.heightDp - paddingVertical,
+    paddingHorizontal,
+    paddingVertical,
+  };
 
   return (
     <>
       <GestureDetector gesture={Gesture.Race(createDrag(moveRect), tap)}>
-        <View
-          accessible
-          accessibilityRole="button"
-          accessibilityLabel={label}
-          aria-selected={isSelected}
-          accessibilityActions={BOX_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) => handlerByAction[nativeEvent.actionName]?.()}
-          style={[getRectStyle({ x, y, w, h }), isSelected && styles.raised]}
-        >
-          {props.children}
-          {isSelected && <View style={[styles.outline, { borderColor: color }]} />}
+        <View collapsable={false} style={[touchAreaStyle, isSelected && styles.raised]}>
+          <View
+            accessible
+            accessibilityRole="button"
+            accessibilityLabel={label}
+            aria-selected={isSelected}
+            accessibilityActions={BOX_ACTIONS}
+            onAccessibilityAction={({ nativeEvent }) => handlerByAction[nativeEvent.actionName]?.()}
+            style={{ width: widthDp, height: heightDp }}
+          >
+            {props.children}
+            {isSelected && <View style={[styles.outline, { borderColor: color }]} />}
+          </View>
         </View>
       </GestureDetector>
       {isSelected && (
@@ -131,7 +146,7 @@ export function EditableBox(props: EditableBoxProps): ReactNode {
             style={[
               styles.handle,
               styles.deleteHandle,
-              getHandleStyle({ x, y }, HANDLE_OVERLAP - TOUCH_TARGET_SIZE),
+              getHandleStyle({ x, y }, handleOverlap - TOUCH_TARGET_SIZE),
             ]}
             onPress={onDelete}
           >
@@ -147,7 +162,7 @@ export function EditableBox(props: EditableBoxProps): ReactNode {
               onAccessibilityAction={({ nativeEvent: { actionName } }) =>
                 resizeByStep(actionName === 'increment' ? ACTION_RESIZE_STEP : -ACTION_RESIZE_STEP)
               }
-              style={[styles.handle, getHandleStyle({ x: x + w, y: y + h }, -HANDLE_OVERLAP)]}
+              style={[styles.handle, getHandleStyle({ x: x + w, y: y + h }, -handleOverlap)]}
             >
               <HandleIcon icon="arrow-top-left-bottom-right" color={color} />
             </View>

@@ -55,7 +55,9 @@ export function ViewerHeader(props: ViewerHeaderProps): ReactNode {
             <IconButton
               icon="share-variant-outline"
               label="Share"
-              onPress={editor.annotations.length > 0 ? () => setIsShareMenuVisible(true) : shareFile}
+              onPress={
+                editor.annotations.length > 0 ? () => setIsShareMenuVisible(true) : shareFile
+              }
             />
           </>
         }

@@ -104,7 +104,11 @@ export default function ViewerScreen(): ReactNode {
           />
         )}
       </View>
-      <ToolsSheet isVisible={sheet === 'tools'} pageIndex={pageIndex} onClose={() => setSheet(null)} />
+      <ToolsSheet
+        isVisible={sheet === 'tools'}
+        pageIndex={pageIndex}
+        onClose={() => setSheet(null)}
+      />
       <AnnotationListSheet
         isVisible={sheet === 'list'}
         editor={editor}

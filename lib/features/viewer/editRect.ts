@@ -2,7 +2,7 @@ import { clampNumber, type PagePoint, type PageRect } from '@/lib/model/geometry
 
 /** Of the page's width or height. */
 const MIN_SIDE = 0.005;
-const MIN_FIXED_RATIO_LONG_SIDE = 0.02;
+const MIN_FIXED_RATIO_LONG_SIDE = 0.012;
 
 /** Moves `rect` by `change`, and keeps it inside the page. */
 export function moveRect(rect: PageRect, change: PagePoint): PageRect {
