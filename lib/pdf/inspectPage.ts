@@ -19,6 +19,8 @@ interface PageImage extends PixelSize {
 export interface PageInspection {
   /** Images cover most of the page, and it has no invisible text layer. */
   isScanned: boolean;
+  /** Images cover most of the page, and it has an invisible text layer. */
+  hasTextLayer: boolean;
   largestImage: PageImage | null;
 }
 
@@ -29,22 +31,22 @@ const MIN_HIDING_COVERAGE = 0.95;
 const MIN_HIDDEN_TEXT_COUNT = 10;
 
 export async function inspectPage(page: PdfPage, control: JobControl): Promise<PageInspection> {
-  const inspection: PageInspection = { isScanned: false, largestImage: null };
+  const inspection: PageInspection = { isScanned: false, hasTextLayer: false, largestImage: null };
   if (hasOnlyText(getDict(page.node, 'Resources'))) return inspection;
 
   const { box } = getPageGeometry(page);
   let totalCoverage = 0;
   let textCount = 0;
-  let hasTextLayer = false;
+  let hasHiddenText = false;
   await traceContent(page, control, {
     onText(isInvisible) {
       textCount += 1;
-      hasTextLayer ||= isInvisible;
+      hasHiddenText ||= isInvisible;
     },
     onImage(image) {
       const coverage = getCoverage(image, box);
       totalCoverage += coverage;
-      hasTextLayer ||= coverage >= MIN_HIDING_COVERAGE && textCount >= MIN_HIDDEN_TEXT_COUNT;
+      hasHiddenText ||= coverage >= MIN_HIDING_COVERAGE && textCount >= MIN_HIDDEN_TEXT_COUNT;
       if (coverage === 0) return;
       const { widthPx, heightPx } = image;
       const dpi = Math.sqrt((widthPx * heightPx) / getImageArea(image)) * POINTS_PER_INCH;
@@ -52,8 +54,8 @@ export async function inspectPage(page: PdfPage, control: JobControl): Promise<P
       if (isLarger(candidate, inspection.largestImage)) inspection.largestImage = candidate;
     },
   });
-  inspection.isScanned = totalCoverage > MIN_SCANNED_COVERAGE && !hasTextLayer;
-  return inspection;
+  if (totalCoverage <= MIN_SCANNED_COVERAGE) return inspection;
+  return { ...inspection, isScanned: !hasHiddenText, hasTextLayer: hasHiddenText };
 }
 
 /** Copiers lay a sharp text mask over a coarse background: of such layers, the sharpest counts. */
