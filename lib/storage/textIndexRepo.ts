@@ -83,13 +83,17 @@ export class TextIndexRepo {
     const rows = await this.database.query<
       DocumentRow & { page_rowid: number | null; page_text: string | null }
     >(
-      `WITH page_matches AS (
-         SELECT rowid / ${ROWIDS_PER_DOCUMENT} AS row_id, min(rowid) AS page_rowid
-         FROM page_texts WHERE page_texts MATCH ? GROUP BY 1
+      `WITH matches AS (
+         SELECT row_id, min(page_rowid) AS page_rowid, max(is_title_match) AS is_title_match
+         FROM (
+           SELECT rowid / ${ROWIDS_PER_DOCUMENT} AS row_id, rowid AS page_rowid, 0 AS is_title_match
+           FROM page_texts WHERE page_texts MATCH ?
+           UNION ALL
+           SELECT row_id, NULL, 1 FROM documents WHERE ${isTitleMatchSql}
+         )
+         GROUP BY row_id
        ), results AS (
-         SELECT *, (${isTitleMatchSql}) > 0 AS is_title_match
-         FROM documents LEFT JOIN page_matches USING (row_id)
-         WHERE ${getFilterSql(options)} AND (is_title_match OR page_rowid NOT NULL)
+         SELECT * FROM matches JOIN documents USING (row_id) WHERE ${getFilterSql(options)}
          ORDER BY ${orderBySql} LIMIT ? OFFSET ?
        )
        SELECT *, (SELECT text FROM page_texts WHERE rowid = page_rowid) AS page_text
