@@ -68,3 +68,16 @@ export function getNumbers(dict: PDFDict | undefined, key: string): number[] {
 export function getDicts(dict: PDFDict | undefined, key: string): PDFDict[] {
   return getElements(dict, key).filter((value) => value instanceof PDFDict);
 }
+
+/** Returns the dictionary at `key`, which is added when it is missing. */
+export function ensureDict(parent: PDFDict, key: string): PDFDict {
+  const dict = getDict(parent, key) ?? parent.context.obj({});
+  if (getValue(parent, key) !== dict) parent.set(PDFName.of(key), dict);
+  return dict;
+}
+
+/** Appends the elements of the array at `key` in `source` to the one in `target`. */
+export function appendElements(target: PDFDict, source: PDFDict | undefined, key: string): void {
+  const elements = [target, source].flatMap((dict) => getArray(dict, key)?.asArray() ?? []);
+  if (elements.length > 0) target.set(PDFName.of(key), target.context.obj(elements));
+}

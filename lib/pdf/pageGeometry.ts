@@ -24,8 +24,7 @@ export function getPageGeometry(page: PdfPage): PageGeometry {
   const mediaBox = getMediaBox(page);
   const cropBox = getBox(page, 'CropBox');
   const box = (cropBox && intersectBoxes(cropBox, mediaBox)) ?? mediaBox;
-  const quarterTurnCount = Math.trunc((getNumber(page.node, 'Rotate') ?? 0) / 90);
-  const rotation = ((((quarterTurnCount % 4) + 4) % 4) * 90) as Rotation;
+  const rotation = getPageRotation(page);
   const width = box[2] - box[0];
   const height = box[3] - box[1];
   const isSideways = rotation % 180 !== 0;
@@ -36,6 +35,11 @@ export function getPageGeometry(page: PdfPage): PageGeometry {
     box,
     displayMatrix: getDisplayMatrix(box, rotation),
   };
+}
+
+export function getPageRotation(page: PdfPage): Rotation {
+  const quarterTurnCount = Math.trunc((getNumber(page.node, 'Rotate') ?? 0) / 90);
+  return ((((quarterTurnCount % 4) + 4) % 4) * 90) as Rotation;
 }
 
 export function getMediaBox(page: PdfPage): Box {

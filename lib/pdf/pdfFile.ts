@@ -1,6 +1,8 @@
-import { PDFContext, type PDFDict, type PDFObject, type PDFRef } from 'pdf-lib';
+import { PDFContext, PDFDict, PDFName, type PDFObject, type PDFRef } from 'pdf-lib';
 
 import type { DictLiteral } from './objects';
+
+const PAGE_TREE_TYPES: (PDFObject | undefined)[] = [PDFName.Page, PDFName.of('Pages')];
 
 export interface PdfPage {
   readonly ref: PDFRef;
@@ -39,4 +41,8 @@ export function getPage({ pages }: PdfFile, pageIndex: number): PdfPage {
   const page = pages[pageIndex];
   if (!page) throw new RangeError(`pageIndex ${pageIndex} is outside 0..${pages.length - 1}`);
   return page;
+}
+
+export function isPageTreeNode(object: PDFObject): boolean {
+  return object instanceof PDFDict && PAGE_TREE_TYPES.includes(object.get(PDFName.Type));
 }

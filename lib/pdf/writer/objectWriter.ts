@@ -2,13 +2,12 @@ import { PDFArray, PDFDict, PDFName, PDFNull, PDFRef, PDFStream, type PDFObject 
 
 import type { JobControl } from '@/lib/model/job';
 import { readStreamChunk } from '@/lib/pdf/fileStream';
-import type { PdfFile } from '@/lib/pdf/pdfFile';
+import { isPageTreeNode, type PdfFile } from '@/lib/pdf/pdfFile';
 
 import type { BufferedOutput } from './bufferedOutput';
 
 const STREAM_CHUNK_SIZE_BYTES = 256 * 1024;
 const OBJECTS_PER_YIELD = 32;
-const PAGES = PDFName.of('Pages');
 
 /** Numbers objects in the order in which they are first referred to, and writes each once. */
 export class ObjectWriter {
@@ -91,9 +90,4 @@ export class ObjectWriter {
     }
     this.output.writeText('\nendstream\nendobj\n');
   }
-}
-
-function isPageTreeNode(object: PDFObject): boolean {
-  const type = object instanceof PDFDict && object.get(PDFName.Type);
-  return type === PDFName.Page || type === PAGES;
 }

@@ -1,0 +1,34 @@
+import { PDFName } from 'pdf-lib';
+
+import type { JobControl } from '@/lib/model/job';
+import { inlineDestinations } from '@/lib/pdf/navigation/inlineDestinations';
+import { getDict } from '@/lib/pdf/objects';
+import type { PdfFile, PdfPage } from '@/lib/pdf/pdfFile';
+
+import { mergeForm } from './mergeForm';
+import { mergeOptionalContent } from './mergeOptionalContent';
+import { ObjectCopier } from './objectCopier';
+
+/**
+ * Appends copies of `source.pages` to `target`, with their links, form fields and layers, and
+ * returns them. `source` must stay open until `target` is written.
+ */
+export async function importPages(
+  target: PdfFile,
+  source: PdfFile,
+  control: JobControl,
+): Promise<PdfPage[]> {
+  await inlineDestinations(source, control);
+  const copier = new ObjectCopier(source, target, control);
+  const pages = await copier.copyPages();
+
+  const form = getDict(source.catalog, 'AcroForm')?.clone() ?? source.context.obj({});
+  form.delete(PDFName.of('XFA'));
+  await mergeForm(target, await copier.copyDict(form), pages, control);
+
+  const optionalContent = getDict(source.catalog, 'OCProperties');
+  if (optionalContent) mergeOptionalContent(target, await copier.copyDict(optionalContent));
+
+  target.pages.push(...pages);
+  return pages;
+}
