@@ -11,10 +11,10 @@ const VISIBLE_VIEW_BOX = '18 18 72 72';
 const PAGE_PATH = 'M44 35h15l9 9v26a3 3 0 0 1-3 3H44a3 3 0 0 1-3-3V38a3 3 0 0 1 3-3z';
 const PAGE_DETAIL_PATH = 'M47 53h15M47 59h15M47 65h9';
 const FOLD_PATH = 'M59 35l9 9h-7a2 2 0 0 1-2-2z';
-const PAGE_ANGLES = [-20, -6, 8] as const;
+const PAGE_ANGLES = [-22, -8, 6] as const;
 
 function createTransform(angle: number): string {
-  return `transform="translate(1.5 0) rotate(${angle} 51 76)"`;
+  return `transform="translate(1.5 -1) rotate(${angle} 44 70)"`;
 }
 
 /** Three fanned pages. `gapColor` separates them, and draws the text lines. */

@@ -1,0 +1,6 @@
+import { registerRootComponent } from 'expo';
+
+import { createRoot } from '@/context/createRoot';
+import { createDeviceServices } from '@/device/createDeviceServices';
+
+registerRootComponent(createRoot(createDeviceServices()));
