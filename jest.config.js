@@ -37,6 +37,17 @@ module.exports = {
     },
     {
       ...commonOptions,
+      displayName: 'screens',
+      preset: 'jest-expo/android',
+      testMatch: ['<rootDir>/tests/screens/**/*.test.tsx'],
+      testEnvironment: '<rootDir>/tests/support/jest/screensEnvironment.js',
+      transformIgnorePatterns: androidPreset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('|expo|', '|expo|@shopify|'),
+      ),
+      setupFilesAfterEnv: ['<rootDir>/tests/support/jest/setUpScreens.js'],
+    },
+    {
+      ...commonOptions,
       displayName: 'android',
       testMatch: ['<rootDir>/tests/android/**/*.test.ts'],
     },
