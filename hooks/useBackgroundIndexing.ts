@@ -20,7 +20,7 @@ export function useBackgroundIndexing(): void {
       if (runningJobCount > 0) return;
       controller = new AbortController();
       indexDocuments(createJobContext(library, { signal: controller.signal })).then(
-        () => queryClient.invalidateQueries({ queryKey: ['library', 'list'] }),
+        () => queryClient.invalidateQueries({ queryKey: ['library', 'search'] }),
         // An aborted or failed pass keeps its progress, and the next pass resumes it.
         () => undefined,
       );

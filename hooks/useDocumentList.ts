@@ -30,7 +30,7 @@ export function useDocumentList(typedQuery: string, filter: DocumentFilter): Doc
   const { sortOrder } = useSettings().settings;
   const query = typedQuery.trim();
   const { data, error, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
-    queryKey: ['library', 'list', { ...filter, query, sortOrder }],
+    queryKey: ['library', query === '' ? 'list' : 'search', { ...filter, query, sortOrder }],
     queryFn: async ({ pageParam: offset }) => {
       const options = { ...filter, sortOrder, limit: BATCH_SIZE, offset };
       return { query, results: await searchLibrary(library, query, options) };

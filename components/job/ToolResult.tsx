@@ -22,6 +22,8 @@ interface ToolResultProps {
   message?: string;
   /** Lists the documents that still show what the copy protects or redacts. */
   offersAncestorDeletion?: boolean;
+  /** The copy exists, but the tool achieved less than the user asked for. */
+  hasWarning?: boolean;
   children?: ReactNode;
 }
 
@@ -32,6 +34,7 @@ export function ToolResult({
   title,
   message = 'Saved as a new copy. The original is unchanged.',
   offersAncestorDeletion,
+  hasWarning,
   children,
 }: ToolResultProps): ReactNode {
   const { openDocument } = useDocumentNavigation();
@@ -52,7 +55,12 @@ export function ToolResult({
       }
     >
       <View>
-        <StateView icon="check" tone="teal" title={title} message={message} />
+        <StateView
+          icon={hasWarning ? 'alert-outline' : 'check'}
+          tone={hasWarning ? 'amber' : 'teal'}
+          title={title}
+          message={message}
+        />
         <DocumentCard document={document} subtitle={summarizeDocument(document)} />
       </View>
       {children}

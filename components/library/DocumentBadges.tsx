@@ -30,4 +30,4 @@ export function DocumentBadges({ document }: { document: Document }): ReactNode 
   );
 }
 
-const styles = StyleSheet.create({ badges: { flexWrap: 'wrap' } });
+const styles = StyleSheet.create({ badges: { flexWrap: 'wrap', paddingTop: 2 } });

@@ -91,11 +91,11 @@ export function DocumentBrowser({
       ) : (
         header
       )}
-      <View style={styles.search}>
-        {hasSearchField && (
+      {hasSearchField && (
+        <View style={styles.search}>
           <SearchField label="Search titles and text" value={query} onChangeText={setQuery} />
-        )}
-      </View>
+        </View>
+      )}
       <DocumentListView
         list={list}
         header={listHeader}
@@ -103,7 +103,7 @@ export function DocumentBrowser({
         selectedDocuments={isSelecting ? selection.documents : undefined}
         onPress={pressRow}
         onOpenMenu={isSelecting ? undefined : openMenu}
-        contentStyle={styles.list}
+        contentStyle={[styles.list, hasSearchField && styles.listBelowSearch]}
       />
       {isSelecting ? <SelectionToolbar selection={selection} /> : footer}
       <DocumentMenu
@@ -116,8 +116,9 @@ export function DocumentBrowser({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
-  list: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+  search: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
+  list: { padding: SPACING.lg },
+  listBelowSearch: { paddingTop: SPACING.xs },
   listHeader: { gap: SPACING.xs },
   sectionTitle: { marginBottom: -SPACING.sm },
 });
