@@ -132,3 +132,11 @@ test('createDerivedDocument needs four times the size of a protected source in f
 
   await expect(result).rejects.toMatchObject({ code: 'LowStorage' });
 });
+
+test('createDerivedDocument without an edit or a new password copies the file byte for byte', async () => {
+  const source = await openTextPdf(context, { password: PASSWORD });
+
+  const copy = await createDerivedDocument(context, source, 'compress', null);
+
+  expect(readFileSync(copy.filePath)).toEqual(readFileSync(source.path));
+});

@@ -50,19 +50,25 @@ async function listAncestorIds({ repo }: JobContext, sources: Document[]): Promi
   return [...sources, ...ancestors.flat()].map(({ id }) => id);
 }
 
+/** The copy stays encrypted as it is, unless the password is to change. */
 async function writeUneditedCopy(
   context: JobContext,
   source: OpenDocument,
   directory: string,
+  isPasswordChanged: boolean,
 ): Promise<OutputFile> {
-  const path =
-    source.password === null ? source.path : await decryptSource(context, source, directory);
-  return { path, password: null, pageCount: source.pageCount };
+  const { password, pageCount } = source;
+  if (password !== null && isPasswordChanged) {
+    return { path: await decryptSource(context, source, directory), password: null, pageCount };
+  }
+  const path = `${directory}/copy.pdf`;
+  await context.services.fileStore.copyFile(source.path, path);
+  return { path, password, pageCount };
 }
 
 /**
  * The pipeline of every tool: writes an edited copy of `source` and adds it to the library.
- * `editPdf` is null for a tool that only adds, changes or removes the password.
+ * `editPdf` is null for a tool that leaves the content as it is.
  */
 export async function createDerivedDocument(
   context: JobContext,
@@ -75,11 +81,6 @@ export async function createDerivedDocument(
   const sources = openSources.map(({ document }) => document);
   const sourcePassword = openSources.find(({ password }) => password !== null)?.password ?? null;
   const { outputPassword = sourcePassword, title = source.document.title } = options;
-  if (editPdf === null && sourcePassword === null && outputPassword === null) {
-    throw new RangeError(
-      `editPdf and outputPassword are null, and document ${source.document.id} has no password`,
-    );
-  }
 
   await startStage(context, 'preparing');
   checkSources(context, sources);
@@ -89,29 +90,29 @@ export async function createDerivedDocument(
   const ancestorIds = await listAncestorIds(context, sources);
 
   return withTemporaryDirectory(context.services, async (directory) => {
-    const plainOutput: OutputFile & EditResult = editPdf
+    const output: OutputFile & EditResult = editPdf
       ? await writeEditedCopy(context, source, editPdf, `${directory}/edited.pdf`)
-      : await writeUneditedCopy(context, source, directory);
+      : await writeUneditedCopy(context, source, directory, options.outputPassword !== undefined);
 
-    return withVerifiedOutput(context, plainOutput, async (plainFile) => {
-      await options.verifyOutput?.(plainFile);
+    return withVerifiedOutput(context, output, async (outputFile) => {
+      await options.verifyOutput?.(outputFile);
       const newDocument: NewDocument = {
-        file: plainFile,
+        file: outputFile,
         title: createCopyTitle(title, operation),
         operation,
         isSearchable: TEXT_PRESERVING_OPERATIONS.includes(operation)
           ? source.document.isSearchable
-          : await hasSearchableText(context, plainFile),
+          : await hasSearchableText(context, outputFile),
         sources,
         ancestorIds,
         annotations,
-        ocrResults: plainOutput.ocrResults,
+        ocrResults: output.ocrResults,
       };
-      if (outputPassword === null) return storeDocument(context, newDocument);
+      if (outputPassword === output.password) return storeDocument(context, newDocument);
 
       const encryptedOutput = await encryptOutput(
         context,
-        plainOutput,
+        output,
         `${directory}/encrypted.pdf`,
         outputPassword,
       );
