@@ -47,32 +47,44 @@ function getDistancePt({ line, rect }: LocatedWord, point: PagePoint, size: Page
   return isVertical(line.rotation) ? x + y * ALONG_LINE_WEIGHT : y + x * ALONG_LINE_WEIGHT;
 }
 
-/** Returns the words from the drag's start to its end in reading order, as a text selection does. */
+function findNearestWord(words: LocatedWord[], point: PagePoint, size: PageSize): LocatedWord {
+  return words.reduce((nearest, word) =>
+    getDistancePt(word, point, size) < getDistancePt(nearest, point, size) ? word : nearest,
+  );
+}
+
+/** Returns the position of the line's middle along the direction in which lines follow each other. */
+function getLineOffset({ rect: { x, y, w, h } }: TextLine, rotation: Rotation): number {
+  return { 0: y + h / 2, 90: -x - w / 2, 180: -y - h / 2, 270: x + w / 2 }[rotation];
+}
+
+function listWords(lines: TextLine[]): LocatedWord[] {
+  return lines.flatMap((line) => line.words.map(({ rect }) => ({ line, rect })));
+}
+
+/** Returns the words from the drag's start to its end, as a text selection does. */
 function selectWords(lines: TextLine[], { start, end }: Drag, pageSize: PageSize): LocatedWord[] {
   const area = inflateRect(
     createRectFromCorners(start, end),
     getPageExtent(SNAP_DISTANCE, pageSize),
   );
-  // Reading order can visit any part of a form or table. Keep to the lines that the drag crosses.
-  const words = lines
-    .filter(({ rect, rotation }) =>
-      hasIntersection(rect, {
-        ...area,
-        ...(isVertical(rotation) ? { y: 0, h: 1 } : { x: 0, w: 1 }),
-      }),
-    )
-    .flatMap((line) => line.words.map(({ rect }) => ({ line, rect })));
-  const touchedWords = words.filter(({ rect }) => hasIntersection(rect, area));
+  const touchedWords = listWords(lines).filter(({ rect }) => hasIntersection(rect, area));
   if (touchedWords.length === 0) return [];
+  const startWord = findNearestWord(touchedWords, start, pageSize);
+  const endWord = findNearestWord(touchedWords, end, pageSize);
 
-  const indexes = [start, end].map((point) =>
-    words.indexOf(
-      touchedWords.reduce((nearest, word) =>
-        getDistancePt(word, point, pageSize) < getDistancePt(nearest, point, pageSize)
-          ? word
-          : nearest,
-      ),
-    ),
+  // The engine's line order jumps around forms, and runs backwards on some rotated pages. Take the
+  // lines that lie between the two words' lines, in the order in which they are displayed.
+  const { rotation } = startWord.line;
+  const block = uniteRects(startWord.line.rect, endWord.line.rect);
+  const words = listWords(
+    lines
+      .filter((line) => line.rotation === rotation || line === endWord.line)
+      .filter(({ rect }) => hasIntersection(rect, block))
+      .sort((first, second) => getLineOffset(first, rotation) - getLineOffset(second, rotation)),
+  );
+  const indexes = [startWord, endWord].map((word) =>
+    words.findIndex(({ rect }) => rect === word.rect),
   );
   return words.slice(Math.min(...indexes), Math.max(...indexes) + 1);
 }
