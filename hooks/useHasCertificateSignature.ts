@@ -5,10 +5,10 @@ import type { OpenDocument } from '@/lib/documents/openDocument';
 
 import { useLibrary } from './useLibrary';
 
-/** Checks in the background, and is false until it knows. An unreadable file fails in its job. */
-export function useHasCertificateSignature(source: OpenDocument | null): boolean {
+/** Returns null until the check ends, and false for an unreadable file, which fails in its job. */
+export function useHasCertificateSignature(source: OpenDocument | null): boolean | null {
   const library = useLibrary();
-  const { data } = useQuery({
+  const { data, isPending } = useQuery({
     queryKey: ['certificate-signature', source?.document.id],
     enabled: source !== null,
     // A cached query would retain this function, and through it the password.
@@ -19,5 +19,5 @@ export function useHasCertificateSignature(source: OpenDocument | null): boolean
       return source && detectCertificateSignature(createJobContext(library, { signal }), source);
     },
   });
-  return data === true;
+  return isPending ? null : data === true;
 }

@@ -13,7 +13,7 @@ export function CertificateSignatureSheet({ source }: { source: OpenDocument }):
 
   return (
     <ConfirmSheet
-      isVisible={hasCertificateSignature && !isAnswered}
+      isVisible={hasCertificateSignature === true && !isAnswered}
       leading={<IconTile icon="certificate-outline" tone="amber" />}
       title="This PDF has a certificate signature"
       message="The copy will not keep that signature valid. Your original is unchanged, and its signature stays as it is."

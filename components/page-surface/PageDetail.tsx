@@ -1,4 +1,5 @@
 import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { FileImage } from '@/components/ui/FileImage';
 import type { PageRect } from '@/lib/model/geometry';
@@ -21,12 +22,8 @@ export function PageDetail({ pageIndex, widthPx, visibleRect }: PageDetailProps)
 
   // The key replaces the view, which would otherwise stretch its old bitmap over the new region.
   return (
-    <FileImage
-      key={image.path}
-      path={image.path}
-      contentFit="fill"
-      style={getRectStyle(image.rect)}
-      testID={`page-detail-${pageIndex + 1}`}
-    />
+    <View key={image.path} testID={`page-detail-${pageIndex + 1}`} style={getRectStyle(image.rect)}>
+      <FileImage path={image.path} contentFit="fill" style={StyleSheet.absoluteFill} />
+    </View>
   );
 }

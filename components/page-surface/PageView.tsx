@@ -93,12 +93,9 @@ export const PageView = memo(function PageView(props: PageViewProps): ReactNode 
           />
         )}
         {image !== null && image !== 'failed' && (
-          <FileImage
-            path={image.path}
-            contentFit="fill"
-            style={styles.fill}
-            testID={`page-image-${pageIndex + 1}`}
-          />
+          <View testID={`page-image-${pageIndex + 1}`} style={styles.fill}>
+            <FileImage path={image.path} contentFit="fill" style={styles.fill} />
+          </View>
         )}
         {needsDetail && (
           <PageDetail pageIndex={pageIndex} widthPx={widthPx} visibleRect={visibleRect} />

@@ -33,7 +33,11 @@ test('acceptance check 10: a highlight, an underline and a note remain after a r
   await expect(getButton(page, 'Note: Ask which scheme holds the deposit')).toBeInViewport();
 });
 
-test('a pinch keeps its focal point, stops at 400% and ends sharp', async ({ app, page, touch }) => {
+test('a pinch keeps its focal point, stops at 400% and ends sharp', async ({
+  app,
+  page,
+  touch,
+}) => {
   await openLease(app, page, 1);
   const getFocalPoint = () => getPointIn(page.getByTestId('page-2'), { x: 0.45, y: 0.3 });
   const expectedPoint = await getFocalPoint();

@@ -18,7 +18,9 @@ async function loadPage(pageOptions = {}) {
 const getCenter = ({ x, y, w, h }) => ({ x: x + w / 2, y: y + h / 2 });
 
 function getWordCenter({ lines }, word) {
-  return getCenter(lines.flatMap(({ words }) => words).find(({ text }) => text.trim() === word).rect);
+  return getCenter(
+    lines.flatMap(({ words }) => words).find(({ text }) => text.trim() === word).rect,
+  );
 }
 
 function dragBetweenWords(type, page, startWord, endWord) {
