@@ -11,21 +11,24 @@ const VISIBLE_VIEW_BOX = '18 18 72 72';
 const PAGE_PATH = 'M44 35h15l9 9v26a3 3 0 0 1-3 3H44a3 3 0 0 1-3-3V38a3 3 0 0 1 3-3z';
 const PAGE_DETAIL_PATH = 'M47 53h15M47 59h15M47 65h9';
 const FOLD_PATH = 'M59 35l9 9h-7a2 2 0 0 1-2-2z';
-const PAGE_ANGLES = [-22, -8, 6] as const;
+const FRONT_PAGE_INDEX = 2;
 
-function createTransform(angle: number): string {
-  return `transform="translate(1.5 -1) rotate(${angle} 44 70)"`;
+/** Each page behind the front one is smaller, and turned further about the bottom-left corner. */
+function createTransform(pageIndex: number): string {
+  const depth = FRONT_PAGE_INDEX - pageIndex;
+  const rotation = `rotate(${6 - 17 * depth}) scale(${1 - 0.09 * depth})`;
+  return `transform="translate(46 69.5) ${rotation} translate(-44 -70)"`;
 }
 
 /** Three fanned pages. `gapColor` separates them, and draws the text lines. */
 function drawSheaf(pageColors: string[], gapColor: string, foldColor: string): string {
-  const pages = PAGE_ANGLES.map(
-    (angle, index) =>
-      `<path d="${PAGE_PATH}" ${createTransform(angle)} fill="${pageColors[index]}"
+  const pages = pageColors.map(
+    (color, index) =>
+      `<path d="${PAGE_PATH}" ${createTransform(index)} fill="${color}"
         stroke="${gapColor}" stroke-width="2.6" stroke-linejoin="round" paint-order="stroke"/>`,
   );
   return `${pages.join('')}
-    <g ${createTransform(PAGE_ANGLES[2])}>
+    <g ${createTransform(FRONT_PAGE_INDEX)}>
       <path d="${FOLD_PATH}" fill="${foldColor}"/>
       <path d="${PAGE_DETAIL_PATH}" stroke="${gapColor}" stroke-width="2.4" stroke-linecap="round"/>
     </g>`;
