@@ -1,8 +1,8 @@
+import { assertShareCount } from '@/dev/common/assertShareCount';
+import { getElement } from '@/dev/preview/getElement';
 import { AppError } from '@/lib/model/errors';
 import type { ExportTarget, SaveOutcome } from '@/lib/services/exportTarget';
 import type { FileStore } from '@/lib/services/fileStore';
-
-import { getElement } from '@/dev/preview/getElement';
 
 interface ExportRecord {
   destination: 'save' | 'share';
@@ -43,6 +43,7 @@ export function createBrowserExportTarget(fileStore: FileStore): BrowserExportTa
     saveFile: (path) => saveFiles([path]),
     saveFiles,
     async shareFiles(paths) {
+      assertShareCount(paths);
       const files = await Promise.all(paths.map(readFile));
       getElement('shared-files').replaceChildren(...files.map(createDownloadLink));
       getElement<HTMLDialogElement>('share-sheet').showModal();

@@ -78,7 +78,7 @@ export function createMemoryFileStore({
     cacheDirectory: CACHE_DIRECTORY,
     getFreeBytes: () => FREE_BYTES,
     hasFile: (path) => Boolean(entryByPath.get(path)),
-    getFileSize: (path) => getBytes(path).length,
+    getFileSize: (path) => entryByPath.get(path)?.length ?? 0,
     listDirectory: (directory) =>
       [...entryByPath.keys()]
         .filter((path) => getParentPath(path) === directory)

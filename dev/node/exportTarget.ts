@@ -1,6 +1,7 @@
 import { copyFileSync, existsSync, mkdirSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
+import { assertShareCount } from '@/dev/common/assertShareCount';
 import { AppError } from '@/lib/model/errors';
 import type { ExportTarget, SaveOutcome } from '@/lib/services/exportTarget';
 
@@ -59,6 +60,7 @@ export function createDirectoryExportTarget(outputDirectory: string): DirectoryE
     saveFile: (path) => copyFiles('save', [path], 'saved'),
     saveFiles: (paths, directoryName) => copyFiles('save', paths, directoryName),
     async shareFiles(paths) {
+      assertShareCount(paths);
       // The share sheet does not report a cancel.
       await copyFiles('share', paths, 'shared');
     },

@@ -47,7 +47,7 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
       return bavail * bsize;
     },
     hasFile: (path) => fs.statSync(path, { throwIfNoEntry: false })?.isFile() ?? false,
-    getFileSize: (path) => fs.statSync(path).size,
+    getFileSize: (path) => fs.statSync(path, { throwIfNoEntry: false })?.size ?? 0,
     listDirectory: (path) => (fs.existsSync(path) ? [...fs.readdirSync(path)] : []),
     createDirectory(path) {
       fs.mkdirSync(path, { recursive: true });

@@ -3,8 +3,8 @@ import { setImmediate } from 'node:timers/promises';
 
 import type * as PdfiumPackage from '@embedpdf/pdfium';
 
-import type { Pdfium } from '@/dev/common/pdfium/memory';
 import { memoizeLoader } from '@/dev/common/memoizeLoader';
+import type { Pdfium } from '@/dev/common/pdfium/memory';
 import { createPdfiumEngine, type PdfiumEngine } from '@/dev/common/pdfium/pdfEngine';
 import type { FileStore } from '@/lib/services/fileStore';
 

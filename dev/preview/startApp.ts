@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 
-import type { BrowserServices } from '@/dev/browser/services';
 import { createRoot } from '@/context/createRoot';
+import type { BrowserServices } from '@/dev/browser/services';
 
 import { connectControlPanel, SAMPLES_QUERY } from './controlPanel';
 import { createPreviewControl } from './previewControl';
