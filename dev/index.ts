@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 
 import { createBrowserServices } from './browser/services';
 import { getElement } from './preview/getElement';
+import { startApp } from './preview/startApp';
 
 /** Larger than a phone in either orientation. */
 const DESKTOP_MEDIA_QUERY = '(min-width: 760px) and (min-height: 520px)';
@@ -16,10 +17,7 @@ async function startPreview(): Promise<void> {
     return;
   }
   document.body.dataset.layout = isFramed ? 'framed' : 'phone';
-  const services = await createBrowserServices();
-  // The app imports Skia, which needs the CanvasKit that the services load.
-  const { startApp } = await import('./preview/startApp');
-  await startApp(services);
+  await startApp(await createBrowserServices());
 }
 
 void startPreview();

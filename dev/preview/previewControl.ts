@@ -27,7 +27,7 @@ export interface PreviewControl {
   setScannerPages(kind: ScannerPageKind, pageCount: number): void;
   sendFiles(files: File[]): void;
   chooseAndSendFiles(): Promise<void>;
-  pressSystemBack(): void;
+  pressSystemBack(): Promise<void>;
   preloadVendorFiles(): Promise<void>;
   deleteAllData(): Promise<void>;
 }

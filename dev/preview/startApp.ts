@@ -1,6 +1,5 @@
 import { registerRootComponent } from 'expo';
 
-import { createRoot } from '@/context/createRoot';
 import type { BrowserServices } from '@/dev/browser/services';
 
 import { connectControlPanel, SAMPLES_QUERY } from './controlPanel';
@@ -20,6 +19,8 @@ export async function startApp(services: BrowserServices): Promise<void> {
     await control.importSamples();
   }
   await window.beforeAppStart?.();
+  // At import, Skia captures the CanvasKit that the services load, and expo-router the location.
+  const { createRoot } = await import('@/context/createRoot');
   registerRootComponent(createRoot(services));
   setTimeout(control.preloadVendorFiles, PRELOAD_DELAY_MS);
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { BackHandler } from 'react-native';
 
 type BackListener = () => boolean | null | undefined;
@@ -19,7 +18,9 @@ export function installBackHandler(): void {
 }
 
 /** Follows Android's order: the top modal, the newest listener, then the navigator. */
-export function pressSystemBack(): void {
+export async function pressSystemBack(): Promise<void> {
+  // Deferred for the reason given in `startApp.ts`.
+  const { router } = await import('expo-router');
   if (document.querySelector('[aria-modal="true"]')) {
     document.dispatchEvent(new KeyboardEvent('keyup', { key: 'Escape' }));
   } else if (!listeners.some((listener) => listener()) && router.canGoBack()) {

@@ -37,7 +37,7 @@ export class PreviewApp {
     await this.page.exposeFunction('beforeAppStart', () => this.onAppStart());
     await this.page.addInitScript(() => {
       const style = new CSSStyleSheet();
-      style.replaceSync('#preview-panel { display: none !important }');
+      style.replaceSync('#preview-panel, .__expo_fast_refresh { display: none !important }');
       document.adoptedStyleSheets.push(style);
     });
   }
