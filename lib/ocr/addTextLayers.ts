@@ -23,7 +23,7 @@ export function addTextLayers(
   temporaryDirectory: string,
 ): Promise<PageOcrResult[]> {
   const { pdfEngine } = context.services;
-  const writer = new TextLayerWriter(pdf, context);
+  const writer = new TextLayerWriter(context, pdf, temporaryDirectory);
 
   async function addTextLayer(
     pageIndex: number,
@@ -41,7 +41,7 @@ export function addTextLayers(
       : lines;
     if (newLines.length === 0) return createUnreadResult(pageIndex, 'skipped_quality');
     await context.yieldControl();
-    await writer.addLayer(page, newLines);
+    await writer.addLayer(pageIndex, newLines);
     return result;
   }
 

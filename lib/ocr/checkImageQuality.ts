@@ -3,7 +3,7 @@ import type { Services } from '@/lib/services/services';
 
 import { hasEnoughPixels, type ImageQuality, rateImageQuality } from './imageQuality';
 import { measureTiles } from './measureTiles';
-import { readPageRaster, reducePageRaster } from './pageRaster';
+import { decodePageRaster, reducePageRaster } from './pageRaster';
 
 /** Applies the quality gate to an upright JPEG or PNG file. */
 export async function checkImageQuality(
@@ -13,7 +13,8 @@ export async function checkImageQuality(
   const { graphics, inferenceRuntime } = services;
   const session = await inferenceRuntime.createSession('quality-tiles');
   try {
-    return await withRaster(await readPageRaster(services, imagePath), async (page) => {
+    const bytes = await services.fileStore.readFile(imagePath);
+    return await withRaster(await decodePageRaster(graphics, bytes), async (page) => {
       await services.yieldToEventLoop();
       const tiles = await withRaster(reducePageRaster(graphics, page), (reducedPage) =>
         measureTiles(graphics, session, reducedPage),

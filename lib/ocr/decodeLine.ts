@@ -39,6 +39,8 @@ interface ColumnRange {
 }
 
 const COLUMNS_PER_STEP = 3;
+/** The border of a table cell is read as a vertical bar. */
+const WORD_SEPARATORS = [' ', '|'];
 
 /** Greedy CTC decoding. A word's columns run from its first character's step to its last one's. */
 function collapseLabels({ labels, scores }: RecognizerOutput): {
@@ -50,10 +52,13 @@ function collapseLabels({ labels, scores }: RecognizerOutput): {
   let isInsideWord = false;
   for (let step = 0; step < labels.length; step++) {
     const label = labels[step] ?? recognizerDictionary.blank;
-    // The blank label has an empty entry.
     const text = recognizerDictionary.dictionary[label];
-    if (text === ' ') isInsideWord = false;
-    if (!text || text === ' ') continue;
+    // The blank label has an empty entry.
+    if (!text) continue;
+    if (WORD_SEPARATORS.includes(text)) {
+      isInsideWord = false;
+      continue;
+    }
 
     const probability = scores[step] ?? 0;
     const previousCharacter = characters[characters.length - 1];

@@ -6,7 +6,6 @@ import type { PixelRect, PixelSize } from '@/lib/model/geometry';
 import { limitLongSide } from '@/lib/model/pixelSize';
 import type { Graphics } from '@/lib/services/graphics';
 import type { InputTensor } from '@/lib/services/inferenceRuntime';
-import type { Services } from '@/lib/services/services';
 
 /** The side of a quality tile. The detector also needs sides that are multiples of it. */
 export const TILE_SIDE_PX = 32;
@@ -14,12 +13,9 @@ export const TILE_SIDE_PX = 32;
 const REDUCED_LONG_SIDE_PX = 1280;
 
 /** Decodes the file once. Skia's lazy image would be decoded per draw when it exceeds the cache. */
-export async function readPageRaster(services: Services, imagePath: string): Promise<SkImage> {
-  const bytes = await services.fileStore.readFile(imagePath);
-  return withRaster(decodeRaster(services.graphics, bytes), (lazyImage) =>
-    drawRaster(services.graphics, getRasterSize(lazyImage), (canvas) =>
-      canvas.drawImage(lazyImage, 0, 0),
-    ),
+export function decodePageRaster(graphics: Graphics, bytes: Uint8Array): Promise<SkImage> {
+  return withRaster(decodeRaster(graphics, bytes), (lazyImage) =>
+    drawRaster(graphics, getRasterSize(lazyImage), (canvas) => canvas.drawImage(lazyImage, 0, 0)),
   );
 }
 

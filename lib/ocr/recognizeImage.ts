@@ -16,7 +16,7 @@ import { createPageTextLine, type PageTextLine } from './pageTextLine';
 import { sortInReadingOrder } from './readingOrder';
 import { recognizeLine } from './recognizeLine';
 import { recognizeUpright } from './recognizeUpright';
-import { MIN_CONFIDENCE, rateScript } from './scriptGate';
+import { isLegible, rateScript } from './scriptGate';
 
 export interface OcrContext extends JobControl {
   readonly services: Services;
@@ -70,9 +70,7 @@ export async function recognizeImage(
   const { confidence, latinRatio, isLatin } = rateScript(lines);
   if (!isLatin) return { status: 'skipped_script', confidence, latinRatio, lines: [] };
 
-  // A logo or a signature is detected as a line too, and would put noise into the text.
-  const legibleLines = lines.filter((line) => line.score >= MIN_CONFIDENCE);
-  const pageLines = sortInReadingOrder(legibleLines).map((line) =>
+  const pageLines = sortInReadingOrder(lines.filter(isLegible)).map((line) =>
     createPageTextLine(line, getRasterSize(page)),
   );
   return { status: 'searchable', confidence, latinRatio, lines: pageLines };

@@ -10,7 +10,7 @@ export interface ScriptRating {
 }
 
 const MIN_LATIN_RATIO = 0.8;
-export const MIN_CONFIDENCE = 0.6;
+const MIN_CONFIDENCE = 0.6;
 
 /** Fewer letters than this say too little about a line's script. */
 const MIN_LETTER_COUNT = 12;
@@ -33,6 +33,11 @@ function getLengthPx(lines: RecognizedLine[]): number {
 
 function computeWeightedScore(lines: RecognizedLine[]): number {
   return computeSum(lines.map((line) => line.score * line.box.lengthPx)) / getLengthPx(lines);
+}
+
+/** A logo or a signature is detected as a line too, and reads as noise. */
+export function isLegible(line: RecognizedLine): boolean {
+  return line.score >= MIN_CONFIDENCE;
 }
 
 function isLetter({ text }: DecodedCharacter): boolean {
@@ -71,7 +76,7 @@ function createSamples(lines: RecognizedLine[]): Sample[] {
  * `latinRatio` is the share of the total line length that it reads as it reads Latin print.
  */
 export function rateScript(lines: RecognizedLine[]): ScriptRating {
-  const latinSamples = createSamples(lines).filter(isLatinSample);
+  const latinSamples = createSamples(lines.filter(isLegible)).filter(isLatinSample);
   const latinLengthPx = getLengthPx(latinSamples.flatMap((sample) => sample.lines));
   const latinRatio = Math.min(1, latinLengthPx / getLengthPx(lines));
   const confidence = computeWeightedScore(lines);

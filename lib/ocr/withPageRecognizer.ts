@@ -1,14 +1,16 @@
 import { withRaster } from '@/lib/graphics/raster';
 import { type ErrorCode, hasErrorCode } from '@/lib/model/errors';
+import type { PixelSize } from '@/lib/model/geometry';
 import type { PageOcrResult } from '@/lib/model/ocrResult';
 import { inspectPage } from '@/lib/pdf/inspectPage';
 import { MalformedPdfError } from '@/lib/pdf/malformedPdfError';
 import { getPageGeometry } from '@/lib/pdf/pageGeometry';
 import { getPage, type PdfFile } from '@/lib/pdf/pdfFile';
 
+import { findPageJpeg } from './findPageJpeg';
 import { getRenderSize } from './getRenderSize';
 import { type OcrModels, withOcrModels } from './models';
-import { readPageRaster } from './pageRaster';
+import { decodePageRaster } from './pageRaster';
 import type { PageTextLine } from './pageTextLine';
 import {
   createUnreadRecognition,
@@ -49,7 +51,17 @@ export function withPageRecognizer<Result>(
   const { services } = context;
   const outputPath = `${temporaryDirectory}/ocr-page.jpg`;
 
-  async function renderAndRecognize(
+  async function renderPage(pageIndex: number, size: PixelSize): Promise<Uint8Array> {
+    await services.pdfEngine.renderPage(handle, pageIndex, {
+      outputPath,
+      encoding: { format: 'jpg', quality: RENDER_JPG_QUALITY },
+      pageWidthPx: size.widthPx,
+      pageHeightPx: size.heightPx,
+    });
+    return services.fileStore.readFile(outputPath);
+  }
+
+  async function recognizePixels(
     pageIndex: number,
     getModels: () => Promise<OcrModels>,
   ): Promise<ImageRecognition> {
@@ -57,20 +69,16 @@ export function withPageRecognizer<Result>(
     const size = getRenderSize(getPageGeometry(page), await inspectPage(page, context));
     if (!size) return createUnreadRecognition('skipped_quality');
     const models = await getModels();
-    await services.pdfEngine.renderPage(handle, pageIndex, {
-      outputPath,
-      encoding: { format: 'jpg', quality: RENDER_JPG_QUALITY },
-      pageWidthPx: size.widthPx,
-      pageHeightPx: size.heightPx,
-    });
-    return withRaster(await readPageRaster(services, outputPath), (image) =>
+    const pageJpeg = await findPageJpeg(page, size, context);
+    const bytes = pageJpeg?.getContents() ?? (await renderPage(pageIndex, size));
+    return withRaster(await decodePageRaster(services.graphics, bytes), (image) =>
       recognizeImage(context, models, image),
     );
   }
 
   return withOcrModels(services.inferenceRuntime, (getModels) =>
     callback(async (pageIndex) => {
-      const { lines, ...result } = await renderAndRecognize(pageIndex, getModels).catch((error) => {
+      const { lines, ...result } = await recognizePixels(pageIndex, getModels).catch((error) => {
         if (isJobError(error)) throw error;
         return createUnreadRecognition('failed');
       });
