@@ -15,23 +15,30 @@ interface ChipProps {
   onPress(): void;
   icon?: IconName;
   isSelected?: boolean;
+  accessibilityLabel?: string;
 }
 
-export function Chip({ label, onPress, icon, isSelected }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  onPress,
+  icon,
+  isSelected,
+  accessibilityLabel = label,
+}: ChipProps): ReactNode {
   const { colors, tones } = useTheme();
   const cardStyle = useCardStyle();
   const color = isSelected ? 'primaryText' : 'text';
   const selectedStyle = { backgroundColor: tones.blue.tint, borderColor: colors.primaryText };
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-selected={isSelected}
       onPress={() => onPress()}
       style={styles.target}
     >
       <Row gap={6} style={[cardStyle, styles.chip, isSelected && selectedStyle]}>
         {icon && <Icon name={icon} size={18} color={colors[color]} />}
-        <Text variant="captionStrong" color={color}>
+        <Text variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
       </Row>
@@ -40,7 +47,13 @@ export function Chip({ label, onPress, icon, isSelected }: ChipProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET_SIZE, minWidth: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  target: {
+    maxWidth: '100%',
+    minHeight: TOUCH_TARGET_SIZE,
+    minWidth: TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+  },
+  label: { flexShrink: 1 },
   chip: {
     minHeight: 40,
     justifyContent: 'center',
