@@ -1,8 +1,11 @@
+import { typedArrayFor } from 'pdf-lib';
+
 // PDF syntax is handled as strings of one character per byte: under an interpreter, regular
 // expressions and string methods are many times faster than a loop over the bytes.
 
 /** Keeps `String.fromCharCode` below the engine's limit on arguments. */
 const MAX_ARGUMENT_COUNT = 8192;
+const TEXT_ENCODER = new TextEncoder();
 
 export function toBinaryString(bytes: Uint8Array): string {
   let text = '';
@@ -11,4 +14,10 @@ export function toBinaryString(bytes: Uint8Array): string {
     text += Reflect.apply(String.fromCharCode, null, chunk);
   }
   return text;
+}
+
+export function fromBinaryString(text: string): Uint8Array {
+  // The native encoder is the quickest, and is right for ASCII, which nearly all syntax is.
+  const bytes = TEXT_ENCODER.encode(text);
+  return bytes.length === text.length ? bytes : typedArrayFor(text);
 }

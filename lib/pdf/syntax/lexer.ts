@@ -1,7 +1,6 @@
 const SPACE = String.raw`[\0\t\n\f\r ]`;
 const REGULAR_CHARACTER = String.raw`[^\0\t\n\f\r ()<>[\]{}/%]`;
 
-const SPACES_AND_COMMENTS = String.raw`${SPACE}*(?:%[^\r\n]*${SPACE}*)*`;
 const TOKEN_ALTERNATIVES = [
   `/${REGULAR_CHARACTER}*`, // name
   String.raw`\d+${SPACE}+\d+${SPACE}+R(?![A-Z])`, // reference
@@ -9,9 +8,12 @@ const TOKEN_ALTERNATIVES = [
   `${REGULAR_CHARACTER}+`, // keyword or operator
   '<<|>>',
   '<[^<>]*>', // hexadecimal string
-  '[^]?', // any other delimiter, or the end: the pattern cannot fail, so it never backtracks far
+  `${SPACE}+`,
+  String.raw`%[^\r\n]*`, // comment
+  '[^]', // any other delimiter
 ];
-const TOKEN_PATTERN = new RegExp(`${SPACES_AND_COMMENTS}(${TOKEN_ALTERNATIVES.join('|')})`, 'y');
+const TOKEN_PATTERN = new RegExp(TOKEN_ALTERNATIVES.join('|'), 'y');
+const IGNORED_TOKEN_STARTS = new Set('\0\t\n\f\r %');
 const STRING_DELIMITER_PATTERN = /\\[^]|[()]/g;
 
 /** Splits a binary string of PDF syntax into tokens. A reference such as `12 0 R` is one token. */
@@ -23,11 +25,17 @@ export class Lexer {
 
   /** Returns the next token as it is written, or an empty string at the end of the text. */
   readToken(): string {
-    TOKEN_PATTERN.lastIndex = this.position;
-    const token = TOKEN_PATTERN.exec(this.text)?.[1];
-    if (!token) return this.skipToEnd();
-    this.position = TOKEN_PATTERN.lastIndex;
-    return token === '(' ? this.readLiteralString() : token;
+    const { text } = this;
+    for (;;) {
+      // Most tokens follow one space, and skipping it here halves the calls of the pattern.
+      const separator = text[this.position];
+      const start = separator === ' ' || separator === '\n' ? this.position + 1 : this.position;
+      TOKEN_PATTERN.lastIndex = start;
+      if (!TOKEN_PATTERN.test(text)) return this.skipToEnd();
+      this.position = TOKEN_PATTERN.lastIndex;
+      if (text[start] === '(') return this.readLiteralString();
+      if (!IGNORED_TOKEN_STARTS.has(text[start] ?? '')) return text.slice(start, this.position);
+    }
   }
 
   private readLiteralString(): string {

@@ -1,5 +1,4 @@
-import { typedArrayFor } from 'pdf-lib';
-
+import { fromBinaryString } from '@/lib/pdf/syntax/binaryString';
 import type { FileWriter } from '@/lib/services/fileStore';
 
 const BUFFER_SIZE_BYTES = 64 * 1024;
@@ -10,17 +9,35 @@ export class BufferedOutput {
   offset = 0;
   private readonly buffer = new Uint8Array(BUFFER_SIZE_BYTES);
   private bufferedLength = 0;
+  private pendingText = '';
 
-  constructor(private readonly writer: Pick<FileWriter, 'writeBytes'>) {}
+  constructor(private readonly writer: FileWriter) {}
 
   /** `text` has one character per byte. */
   writeText(text: string): void {
-    this.writeBytes(typedArrayFor(text));
+    this.offset += text.length;
+    this.pendingText += text;
+    if (this.pendingText.length > BUFFER_SIZE_BYTES) this.encodePendingText();
   }
 
   writeBytes(bytes: Uint8Array): void {
     this.offset += bytes.length;
-    if (this.bufferedLength + bytes.length > BUFFER_SIZE_BYTES) this.flush();
+    this.encodePendingText();
+    this.appendBytes(bytes);
+  }
+
+  flush(): void {
+    this.encodePendingText();
+    this.writeBuffer();
+  }
+
+  private encodePendingText(): void {
+    this.appendBytes(fromBinaryString(this.pendingText));
+    this.pendingText = '';
+  }
+
+  private appendBytes(bytes: Uint8Array): void {
+    if (this.bufferedLength + bytes.length > BUFFER_SIZE_BYTES) this.writeBuffer();
     if (bytes.length > BUFFER_SIZE_BYTES) {
       this.writer.writeBytes(bytes);
     } else {
@@ -29,7 +46,7 @@ export class BufferedOutput {
     }
   }
 
-  flush(): void {
+  private writeBuffer(): void {
     if (this.bufferedLength > 0) this.writer.writeBytes(this.buffer.slice(0, this.bufferedLength));
     this.bufferedLength = 0;
   }
