@@ -1,8 +1,13 @@
-import { rgb } from 'pdf-lib';
+import { PDFName, PDFString, rgb } from 'pdf-lib';
 
 import { createTextPdf } from '@/tests/support/pdfFixtures';
 import { findInkRect, getPixelColor, readImagePixels } from '@/tests/support/pixels';
-import { encryptWithQpdf, getEncryptionRevision, getQpdfProblems } from '@/tests/support/qpdf';
+import {
+  dumpPdfObjects,
+  encryptWithQpdf,
+  getEncryptionRevision,
+  getQpdfProblems,
+} from '@/tests/support/qpdf';
 import { createTestServices, writeTestFile } from '@/tests/support/testServices';
 
 const PASSWORD = 'ten letters';
@@ -185,6 +190,20 @@ describe('decryptFile', () => {
 
     expect(getEncryptionRevision(outputPath)).toBeNull();
     expect(getQpdfProblems(outputPath)).toBe('');
+  });
+
+  test('keeps the text of reals and of strings', async () => {
+    const bytes = createTextPdf({
+      pages: [{ sizePt: [500.3, 700.8] }],
+      password: PASSWORD,
+      customize: (pdf) => pdf.catalog.set(PDFName.of('Lang'), PDFString.of('(a) 700.79999')),
+    });
+    const { pdfEngine, path, outputPath } = await prepareFile(bytes);
+
+    await pdfEngine.decryptFile(path, outputPath, PASSWORD);
+
+    expect(dumpPdfObjects(outputPath)).toMatch(/500\.3\s+700\.8\s/);
+    expect(dumpPdfObjects(outputPath)).toContain(' 700.79999)');
   });
 
   test('rejects another password with WrongPassword', async () => {

@@ -4,6 +4,7 @@ import type { FileStore } from '@/lib/services/fileStore';
 import { loadDocument, type PdfiumDocument } from './document';
 import { getHeap, type Pdfium, withCString, withMemory } from './memory';
 import { encodePdfBoxPassword } from './saslPrep';
+import { createRealShorteningWriter } from './shortenReals';
 
 const FPDF_NO_INCREMENTAL = 2;
 const ALL_PERMISSIONS = 0xf3c;
@@ -12,7 +13,7 @@ const FILE_WRITE_SIZE_BYTES = 8;
 
 function saveDocument(document: PdfiumDocument, fileStore: FileStore, outPath: string): void {
   const { module } = document;
-  const writer = fileStore.openWriter(outPath);
+  const writer = createRealShorteningWriter(fileStore.openWriter(outPath));
   let writeError: unknown;
   // An exception must not unwind through PDFium's frames, so the callback reports failure instead.
   const writeBlock = module.pdfium.addFunction((_self: number, address: number, length: number) => {
