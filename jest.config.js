@@ -44,6 +44,26 @@ module.exports = {
       transformIgnorePatterns: androidPreset.transformIgnorePatterns.map((pattern) =>
         pattern.replace('|expo|', '|expo|@shopify|'),
       ),
+      // renderRouter installs fake timers, which the real engines cannot work with: a wait expires
+      // before their work is done, and clearing a fake immediate later stops Node's own queue.
+      fakeTimers: {
+        doNotFake: [
+          'Date',
+          'nextTick',
+          'performance',
+          'queueMicrotask',
+          'requestAnimationFrame',
+          'cancelAnimationFrame',
+          'requestIdleCallback',
+          'cancelIdleCallback',
+          'setImmediate',
+          'clearImmediate',
+          'setInterval',
+          'clearInterval',
+          'setTimeout',
+          'clearTimeout',
+        ],
+      },
       setupFilesAfterEnv: ['<rootDir>/tests/support/jest/setUpScreens.js'],
     },
     {

@@ -16,8 +16,6 @@ export async function renderApp({ services }: TestContext, route = '/') {
     initialUrl: route,
     wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
   });
-  // renderRouter turns fake timers on, under which a wait would expire before real work is done.
-  act(() => jest.runOnlyPendingTimers());
   jest.useRealTimers();
   // The engines settle between a test's steps, which React would report as updates outside act.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
