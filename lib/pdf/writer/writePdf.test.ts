@@ -1,0 +1,131 @@
+import { readFileSync } from 'node:fs';
+
+import fc from 'fast-check';
+import { PDFArray, PDFDict, PDFHexString, PDFName, PDFStream } from 'pdf-lib';
+
+import { AppError } from '@/lib/model/errors';
+import { getValue } from '@/lib/pdf/objects';
+import { createPage, createPdf } from '@/lib/pdf/pdfFile';
+import { readPageTexts } from '@/tests/support/inspectPdf';
+import { createTextPdf } from '@/tests/support/pdfFixtures';
+import { getQpdfProblems } from '@/tests/support/qpdf';
+import {
+  appendRevision,
+  createRawPdf,
+  formatStream,
+  IDLE_CONTROL,
+  readRawPdf,
+  writeTemporaryPdf,
+} from '@/tests/support/rawPdf';
+
+async function rewriteToText(file, editPdf = () => undefined) {
+  const pdf = await readRawPdf(file);
+  editPdf(pdf);
+  return readFileSync(await writeTemporaryPdf(pdf), 'latin1');
+}
+
+test('the output passes qpdf --check', async () => {
+  const pdf = await readRawPdf(await createTextPdf({ pageCount: 3 }));
+
+  expect(getQpdfProblems(await writeTemporaryPdf(pdf))).toBe('');
+});
+
+test('the order of pdf.pages is the order of the output', async () => {
+  const pdf = await readRawPdf(await createTextPdf({ pageCount: 3 }));
+
+  pdf.pages.reverse();
+
+  expect(await readPageTexts(await writeTemporaryPdf(pdf))).toEqual(['Page 3', 'Page 2', 'Page 1']);
+});
+
+test('unreachable objects and old revisions are not written', async () => {
+  const objects = { 3: '(secret old value)', 4: '(secret orphan)' };
+  const file = appendRevision(createRawPdf({ catalog: '/Value 3 0 R', objects }), { 3: '(new)' });
+
+  expect(await rewriteToText(file)).not.toContain('secret');
+});
+
+test('a removed page is not written although a link and the catalog refer to it', async () => {
+  const file = createRawPdf({
+    pages: ['/Annots[<</Subtype/Link/Dest[102 0 R/Fit]>>]', '/Contents 3 0 R'],
+    catalog: '/OpenAction[102 0 R/Fit]/OldTree 2 0 R',
+    objects: { 3: formatStream('(secret) Tj') },
+  });
+
+  expect(await rewriteToText(file, (pdf) => pdf.pages.pop())).not.toContain('secret');
+});
+
+test('inherited resources are written once for all pages', async () => {
+  const file = createRawPdf({ pages: ['', '', ''], tree: '/Resources<</Marker true>>' });
+
+  expect((await rewriteToText(file)).match(/Marker/g)).toHaveLength(1);
+});
+
+test('a name with lower-case escapes keeps its bytes', async () => {
+  expect(await rewriteToText(createRawPdf({ catalog: '/Value/Caf#e9' }))).toContain('/Caf#E9');
+});
+
+test('cancellation stops the writer', async () => {
+  const pdf = await readRawPdf(createRawPdf());
+  const yieldControl = () => Promise.reject(new AppError('Cancelled', 'The job was cancelled'));
+
+  await expect(writeTemporaryPdf(pdf, { ...IDLE_CONTROL, yieldControl })).rejects.toMatchObject({
+    code: 'Cancelled',
+  });
+});
+
+describe('round trip', () => {
+  const name = fc.string({ unit: fc.integer({ min: 1, max: 255 }).map(String.fromCharCode) });
+
+  /** Each value is a function that builds an object in a context. */
+  const { builder } = fc.letrec((tie) => ({
+    builder: fc.oneof(
+      { maxDepth: 3 },
+      fc
+        .oneof(
+          fc.constant(null),
+          fc.boolean(),
+          fc.integer(),
+          fc.integer().map((value) => value / 1000),
+        )
+        .map((value) => (context) => context.obj(value)),
+      name.map((text) => () => PDFName.of(text)),
+      fc.string({ unit: 'grapheme' }).map((text) => () => PDFHexString.fromText(text)),
+      fc
+        .uint8Array({ maxLength: 2000, size: 'max' })
+        .map((bytes) => (context) => context.register(context.stream(bytes))),
+      fc
+        .array(tie('builder'))
+        .map((builders) => (context) => context.obj(builders.map((build) => build(context)))),
+      fc.array(fc.tuple(name, tie('builder'))).map((entries) => (context) => {
+        const dict = context.obj({});
+        for (const [key, build] of entries) dict.set(PDFName.of(key), build(context));
+        return context.register(dict);
+      }),
+    ),
+  }));
+
+  function describeObject(context, entry) {
+    const object = context.lookup(entry);
+    if (object instanceof PDFStream) return Buffer.from(object.getContents()).toString('hex');
+    if (object instanceof PDFArray)
+      return object.asArray().map((value) => describeObject(context, value));
+    if (!(object instanceof PDFDict)) return String(object);
+    return object.entries().map(([key, value]) => [String(key), describeObject(context, value)]);
+  }
+
+  test('the reader gives back every object that the writer wrote', () =>
+    fc.assert(
+      fc.asyncProperty(builder, async (build) => {
+        const pdf = createPdf();
+        pdf.pages.push(createPage(pdf, { Value: [build(pdf.context)] }));
+
+        const copy = await readRawPdf(readFileSync(await writeTemporaryPdf(pdf)));
+
+        expect(describeObject(copy.context, getValue(copy.pages[0].node, 'Value'))).toEqual(
+          describeObject(pdf.context, getValue(pdf.pages[0].node, 'Value')),
+        );
+      }),
+      { seed: 1, numRuns: 100 },
+    ));
+});
