@@ -44,6 +44,9 @@ body * {
 .preview p {
   color: #b4b4bd;
 }
+.preview code {
+  white-space: nowrap;
+}
 .preview label,
 #shared-files {
   display: grid;
