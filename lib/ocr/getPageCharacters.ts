@@ -1,7 +1,7 @@
 import { createRectFromCorners, type PageRect, uniteRects } from '@/lib/model/geometry';
 import type { PageCharacters } from '@/lib/services/pdfEngine';
 
-import { getGlyphWidth, getTextWidth } from './glyphWidths';
+import { splitIntoCharacters } from './glyphWidths';
 import { getLinePoint, type PageTextLine } from './pageTextLine';
 
 const EMPTY_RECT: PageRect = { x: 0, y: 0, w: 0, h: 0 };
@@ -25,12 +25,8 @@ export function getPageCharacters(lines: PageTextLine[]): PageCharacters {
     if (lineIndex > 0) for (const character of '\r\n') appendCharacter(character, EMPTY_RECT);
     line.words.forEach((word, wordIndex) => {
       if (wordIndex > 0) appendCharacter(' ', EMPTY_RECT);
-      const scale = (word.end - word.start) / getTextWidth(word.text);
-      let start = word.start;
-      for (const character of word.text) {
-        const end = start + scale * getGlyphWidth(character);
-        appendCharacter(character, getSpanRect(line, start, end));
-        start = end;
+      for (const { text, start, end } of splitIntoCharacters(word)) {
+        appendCharacter(text, getSpanRect(line, start, end));
       }
     });
   });

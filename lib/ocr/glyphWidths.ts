@@ -1,3 +1,5 @@
+import type { Word } from './decodeLine';
+
 /**
  * Approximate advance widths of Latin print, in thousandths of the font size. They divide a word's
  * measured width among its characters.
@@ -22,4 +24,15 @@ export function getTextWidth(text: string): number {
   let width = 0;
   for (const character of text) width += getGlyphWidth(character);
   return width;
+}
+
+/** Returns each character of `word` with its own part of the word's span. */
+export function splitIntoCharacters(word: Word): Word[] {
+  const scale = (word.end - word.start) / getTextWidth(word.text);
+  let end = word.start;
+  return [...word.text].map((text) => {
+    const start = end;
+    end += scale * getGlyphWidth(text);
+    return { text, start, end };
+  });
 }

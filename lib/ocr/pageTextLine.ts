@@ -12,21 +12,23 @@ export interface PageTextLine {
   topLeft: PagePoint;
 }
 
-/** The share of a detected box's height from the top of an ascender to the end of a descender. */
-const PRINT_HEIGHT_RATIO = 0.7;
+/** How far accents and descenders reach from a detected box's centre, in heights of the box. */
+const ASCENT_RATIO = 0.42;
+const DESCENT_RATIO = 0.35;
 
 export function createPageTextLine(line: RecognizedLine, imageSize: PixelSize): PageTextLine {
   const halfLengthPx = line.box.lengthPx / 2;
-  const halfHeightPx = (PRINT_HEIGHT_RATIO * line.box.heightPx) / 2;
+  const ascentPx = ASCENT_RATIO * line.box.heightPx;
+  const descentPx = DESCENT_RATIO * line.box.heightPx;
   const getCorner = (alongPx: number, downPx: number): PagePoint => {
     const { x, y } = getBoxPoint(line.box, alongPx, downPx);
     return { x: x / imageSize.widthPx, y: y / imageSize.heightPx };
   };
   return {
     words: line.words,
-    bottomLeft: getCorner(-halfLengthPx, halfHeightPx),
-    bottomRight: getCorner(halfLengthPx, halfHeightPx),
-    topLeft: getCorner(-halfLengthPx, -halfHeightPx),
+    bottomLeft: getCorner(-halfLengthPx, descentPx),
+    bottomRight: getCorner(halfLengthPx, descentPx),
+    topLeft: getCorner(-halfLengthPx, -ascentPx),
   };
 }
 

@@ -15,14 +15,16 @@ export interface RecognizedLine extends DecodedLine {
 }
 
 const WIDTH_MULTIPLE_PX = 8;
+/** A box as detected cuts into accents and descenders. From 1.3, neighbouring lines cause errors. */
+const CROP_HEIGHT_RATIO = 1.17;
 
 function cropLine(graphics: Graphics, page: SkImage, box: LineBox): SkImage {
   const heightPx = recognizerDictionary.height;
-  const exactWidthPx = (box.lengthPx * heightPx) / box.heightPx;
-  const widthPx = Math.ceil(exactWidthPx / WIDTH_MULTIPLE_PX) * WIDTH_MULTIPLE_PX;
+  const scale = heightPx / (CROP_HEIGHT_RATIO * box.heightPx);
+  const widthPx = Math.ceil((scale * box.lengthPx) / WIDTH_MULTIPLE_PX) * WIDTH_MULTIPLE_PX;
   return resampleRaster(graphics, page, { widthPx, heightPx }, (canvas) => {
     canvas.translate(widthPx / 2, heightPx / 2);
-    canvas.scale(widthPx / box.lengthPx, heightPx / box.heightPx);
+    canvas.scale(widthPx / box.lengthPx, scale);
     canvas.rotate((-box.angleRadians * 180) / Math.PI, 0, 0);
     canvas.translate(-box.center.x, -box.center.y);
   });

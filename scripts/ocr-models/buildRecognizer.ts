@@ -11,6 +11,8 @@ const MIN_RANGE = 0.05;
 const BLACK_LEVEL = 0.08;
 const WHITE_LEVEL = 0.85;
 const MAX_FOREGROUND_SHARE = 0.5;
+/** The rows that the line's own print occupies. Neighbouring lines reach into the others. */
+const [FIRST_PRINT_ROW, END_PRINT_ROW] = [9, 35];
 
 /** The paper's level per column: the brightest pixel nearby, smoothed along the line. */
 function addBackground(graph: GraphBuilder, grey: string): string {
@@ -71,9 +73,10 @@ export function buildRecognizer(network: Layer): Uint8Array {
   graph.addOutput('labels', labels, INT32);
   graph.addOutput('scores', scores, FLOAT);
 
+  const printRows = graph.addSlice(image, 2, FIRST_PRINT_ROW, END_PRINT_ROW);
   const pixelCounts = graph.addNode(
     'ReduceSum',
-    [addForegroundMask(graph, image), graph.addIntegers([0, 1, 2])],
+    [addForegroundMask(graph, printRows), graph.addIntegers([0, 1, 2])],
     { keepdims: 0 },
   );
   graph.addOutput('foreground_pixel_counts', pixelCounts, UINT8);

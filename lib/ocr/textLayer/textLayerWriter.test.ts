@@ -29,6 +29,12 @@ const UPWARD_LINE = {
   bottomRight: { x: 0.33, y: 0.2 },
   topLeft: { x: 0.3, y: 0.7 },
 };
+const UPSIDE_DOWN_LINE = {
+  words: WORDS,
+  bottomLeft: { x: 0.7, y: 0.3 },
+  bottomRight: { x: 0.2, y: 0.3 },
+  topLeft: { x: 0.7, y: 0.33 },
+};
 const SKEWED_LINE = { ...LEVEL_LINE, bottomRight: { x: 0.7, y: 0.35 } };
 
 async function writeLayer(lines: PageTextLine[], pageOptions = {}) {
@@ -76,6 +82,7 @@ test.each([
   ['level', LEVEL_LINE],
   ['skewed', SKEWED_LINE],
   ['sideways', UPWARD_LINE],
+  ['reversed', UPSIDE_DOWN_LINE],
 ])('PDFium extracts a %s line with single spaces', async (_, line) => {
   const { characters } = await writeLayer([line]);
 
@@ -100,6 +107,12 @@ test('a sideways word has its printed position', async () => {
   const { characters } = await writeLayer([UPWARD_LINE]);
 
   expect(findRect(characters, 'gęślą')).toEqual(closeToRect({ x: 0.3, y: 0.45, w: 0.03, h: 0.1 }));
+});
+
+test('an upside-down word has its printed position', async () => {
+  const { characters } = await writeLayer([UPSIDE_DOWN_LINE]);
+
+  expect(findRect(characters, 'gęślą')).toEqual(closeToRect({ x: 0.45, y: 0.3, w: 0.1, h: 0.03 }));
 });
 
 test('getPageCharacters locates part of a word as the layer does', async () => {
