@@ -13,6 +13,7 @@ import { createTestContext, openFixture, openTextPdf } from '@/tests/support/tes
 import { compressDocument } from './compressDocument';
 
 const SIDE_PX = 200;
+const IMAGE_ENTRIES = `/Subtype/Image/Filter/FlateDecode/Width ${SIDE_PX}/Height ${SIDE_PX}/BitsPerComponent 8`;
 
 let context;
 beforeEach(async () => {
@@ -27,8 +28,7 @@ async function createScan() {
 function formatImage(color, entries) {
   const noise = createHash('shake256', { outputLength: SIDE_PX ** 2 * color.length }).digest();
   const samples = noise.map((value, index) => color[index % color.length] + (value & 7));
-  const size = `/Width ${SIDE_PX}/Height ${SIDE_PX}/BitsPerComponent 8`;
-  return formatStream(deflateSync(samples), `/Subtype/Image/Filter/FlateDecode${size}${entries}`);
+  return formatStream(deflateSync(samples), IMAGE_ENTRIES + entries);
 }
 
 /** The image lies over a red background, under a line of text, and inside a form. */
@@ -46,6 +46,10 @@ function openPageWithImage(image) {
         '/Subtype/Image/Width 3/Height 1/BitsPerComponent 8/ColorSpace/DeviceGray',
       ),
       7: formatStream('\x40', '/Subtype/Image/Width 2/Height 1/ImageMask true'),
+      8: formatStream(
+        deflateSync(Buffer.alloc(SIDE_PX ** 2, 128)),
+        `${IMAGE_ENTRIES}/ColorSpace/DeviceGray/Matte[0 0 0]`,
+      ),
     },
   });
   return openFixture(context, toBytes(file));
@@ -71,6 +75,8 @@ test.each([
   ['inverted grey', [40], '/ColorSpace/DeviceGray/Decode[1 0]'],
   ['indexed', [0], `/ColorSpace[/Indexed/DeviceRGB 7<${'2080c0'.repeat(8)}>]`],
   ['soft-masked', [20, 120, 220], '/ColorSpace/DeviceRGB/SMask 6 0 R'],
+  ['soft-masked and colour-keyed', [40], '/ColorSpace/DeviceGray/SMask 6 0 R/Mask[40 43]'],
+  ['premultiplied', [10, 60, 110], '/ColorSpace/DeviceRGB/SMask 8 0 R'],
   ['stencil-masked', [20, 120, 220], '/ColorSpace/DeviceRGB/Mask 7 0 R'],
 ])('a page with a %s Flate image keeps its look', async (_name, color, entries) => {
   const source = await openPageWithImage(formatImage(color, entries));

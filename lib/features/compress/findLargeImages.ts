@@ -12,11 +12,13 @@ import {
   getValue,
 } from '@/lib/pdf/objects';
 import type { PdfFile } from '@/lib/pdf/pdfFile';
+import { MAX_RENDER_PIXEL_COUNT } from '@/lib/services/pdfEngine';
 
 export interface LargeImage extends PdfImage {
   stream: PDFStream;
   /** The first page that has it among its resources. */
   pageIndex: number;
+  isResizable: boolean;
 }
 
 /** Icons and rules: JPEG would blur them and save next to nothing. */
@@ -50,35 +52,49 @@ export async function findLargeImages(pdf: PdfFile, control: JobControl): Promis
       visitedObjects.add(stream);
       await control.yieldControl();
       for (const entry of listResources(stream.dict)) entries.push(entry);
-      const widthPx = getNumber(stream.dict, 'Width') ?? 0;
-      const heightPx = getNumber(stream.dict, 'Height') ?? 0;
-      if (widthPx >= 1 && heightPx >= 1 && isWorthEncoding(stream)) {
-        images.push({ ref, stream, widthPx, heightPx, pageIndex });
-      }
+      const image = {
+        ref,
+        stream,
+        pageIndex,
+        widthPx: getNumber(stream.dict, 'Width') ?? 0,
+        heightPx: getNumber(stream.dict, 'Height') ?? 0,
+        isResizable: !hasMatte(stream.dict),
+      };
+      if (isWorthEncoding(image)) images.push(image);
     }
   }
   return images;
 }
 
-function isWorthEncoding(stream: PDFStream): boolean {
+function isWorthEncoding(image: LargeImage): boolean {
+  const { stream } = image;
   const { dict } = stream;
   const isBilevel =
     getNumber(dict, 'BitsPerComponent') === 1 || getValue(dict, 'ImageMask') === PDFBool.True;
   return (
     getName(dict, 'Subtype') === 'Image' &&
     stream.getContentsSize() >= MIN_IMAGE_SIZE_BYTES &&
+    Math.min(image.widthPx, image.heightPx) >= 1 &&
+    (image.isResizable || canKeepMatte(image)) &&
     !isBilevel &&
     !hasTransparencyInSamples(dict)
   );
 }
 
-/** A colour key, an alpha channel or a matte needs the exact samples. A separate mask does not. */
+/** A colour key or an alpha channel needs the exact samples. A soft mask overrides both. */
 function hasTransparencyInSamples(dict: PDFDict): boolean {
-  return (
-    getArray(dict, 'Mask') !== undefined ||
-    (getNumber(dict, 'SMaskInData') ?? 0) !== 0 ||
-    getArray(getStream(dict, 'SMask')?.dict, 'Matte') !== undefined
-  );
+  if (getStream(dict, 'SMask')) return false;
+  return getArray(dict, 'Mask') !== undefined || (getNumber(dict, 'SMaskInData') ?? 0) !== 0;
+}
+
+/** Office programs write these. The image must keep the size and colour space of its mask's matte. */
+function hasMatte(dict: PDFDict): boolean {
+  return getArray(getStream(dict, 'SMask')?.dict, 'Matte') !== undefined;
+}
+
+function canKeepMatte({ stream, widthPx, heightPx }: LargeImage): boolean {
+  const isRgb = getName(stream.dict, 'ColorSpace') === 'DeviceRGB';
+  return isRgb && widthPx * heightPx <= MAX_RENDER_PIXEL_COUNT;
 }
 
 export function sumImageSizes(images: LargeImage[]): number {

@@ -6,7 +6,7 @@ import type { JobControl } from '@/lib/model/job';
 import { copyStream } from '@/lib/pdf/fileStream';
 import { embedJpegFile } from '@/lib/pdf/images/embedJpeg';
 import { appendImagePage } from '@/lib/pdf/images/imagePage';
-import type { DictLiteral } from '@/lib/pdf/objects';
+import { getStream, type DictLiteral } from '@/lib/pdf/objects';
 import type { PdfFile } from '@/lib/pdf/pdfFile';
 import { writePdf } from '@/lib/pdf/writer/writePdf';
 
@@ -54,7 +54,7 @@ export async function withImageEncoder<Result>(
       async measureImage(image, level) {
         const outputPath = getPath(image, level);
         if (!fileStore.hasFile(outputPath)) {
-          const { widthPx, heightPx } = getCompressedSize(image, level);
+          const { widthPx, heightPx } = image.isResizable ? getCompressedSize(image, level) : image;
           await pdfEngine.renderPage(file.handle, indexByImage.get(image) ?? -1, {
             outputPath,
             encoding: { format: 'jpg', quality: level.jpgQuality },
@@ -98,5 +98,7 @@ async function createImagesPdf(
 }
 
 function getDisplayEntries(dict: PDFDict): DictLiteral {
-  return Object.fromEntries(DISPLAY_KEYS.map((key) => [key, dict.get(PDFName.of(key))]));
+  // A Mask beside an SMask has no effect, and may be a colour key for the old colour space.
+  const keys = DISPLAY_KEYS.filter((key) => key !== 'Mask' || !getStream(dict, 'SMask'));
+  return Object.fromEntries(keys.map((key) => [key, dict.get(PDFName.of(key))]));
 }
