@@ -1,7 +1,7 @@
 import { AppError } from '@/lib/model/errors';
 
 /** What the editor accepts. A file beyond any of these can still be viewed and exported. */
-const LIMITS = {
+export const LIMITS = {
   /** Indirect objects in a file. */
   objectCount: 2_000_000,
   /** Incremental updates of a file. */
@@ -10,7 +10,9 @@ const LIMITS = {
   nestingDepth: 100,
   /** One object, without its stream data. */
   objectSizeBytes: 8 * 1024 * 1024,
-  /** One decoded stream, or the content of one page. Images are never decoded. */
+  /** Names, numbers, strings and references in one object. */
+  valueCount: 500_000,
+  /** One decoded stream, or the content of one page with its forms. Images are never decoded. */
   decodedSizeBytes: 32 * 1024 * 1024,
   /** All decoded object streams of a file. */
   objectStreamsSizeBytes: 128 * 1024 * 1024,

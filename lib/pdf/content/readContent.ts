@@ -16,7 +16,8 @@ export function getContentStreams(page: PdfPage): PDFStream[] {
 /** Decodes and joins content streams. The result has one character per byte. */
 export async function readContent(streams: PDFStream[], control: JobControl): Promise<string> {
   let content = '';
-  for (const stream of streams) {
+  for (const [index, stream] of streams.entries()) {
+    if (index > 0) await control.yieldControl();
     const bytes = await readStream(stream, control);
     assertWithinLimit('decodedSizeBytes', content.length + bytes.length);
     for (let offset = 0; offset < bytes.length; offset += BYTES_PER_YIELD) {

@@ -39,6 +39,7 @@ export async function traceContent(
   const openForms = new Set<PDFStream>();
   const contentByForm = new Map<PDFStream, string>();
   let formCount = 0;
+  let tracedSizeBytes = 0;
 
   async function traceForm(
     form: PDFStream,
@@ -82,6 +83,8 @@ export async function traceContent(
     resources: PDFDict | undefined,
     initialState: GraphicsState,
   ): Promise<void> {
+    tracedSizeBytes += content.length;
+    assertWithinLimit('decodedSizeBytes', tracedSizeBytes);
     const savedStates: GraphicsState[] = [];
     let state = initialState;
     return visitOperations(content, control, (operator, operands) => {

@@ -13,11 +13,15 @@ const OPERAND_KEYWORDS = new Set(['true', 'false', 'null']);
 /**
  * Calls `visit` for each operation of a decoded content stream. An inline image is one `BI`
  * operation, whose operands are the tokens of its dictionary.
+ *
+ * `skippedSyntax` is a sticky pattern for whole tokens that `visit` does not need. What it matches
+ * after an operator is passed over in one step, which is several times faster than tokenizing it.
  */
 export async function visitOperations(
   content: string,
   control: JobControl,
   visit: OperationVisitor,
+  skippedSyntax?: RegExp,
 ): Promise<void> {
   const lexer = new Lexer(content);
   let operands: string[] = [];
@@ -33,6 +37,7 @@ export async function visitOperations(
       const result = visit(token === 'ID' ? 'BI' : token, operands);
       // Awaiting every operation would cost more than tokenizing it.
       if (result) await result;
+      if (skippedSyntax) lexer.skipMatch(skippedSyntax);
     }
     operands = [];
   }

@@ -71,6 +71,7 @@ export class ObjectLoader {
     assertWithinLimit('objectStreamsSizeBytes', this.objectStreamsSizeBytes);
 
     const firstPosition = getNumber(stream.dict, 'First') ?? 0;
+    assertWithinLimit('objectSizeBytes', firstPosition);
     const index = new Lexer(text.slice(0, firstPosition));
     const positionByObjectNumber = new Map<number, number>();
     for (let token = index.readToken(); token; token = index.readToken()) {

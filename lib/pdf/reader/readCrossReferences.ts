@@ -87,11 +87,13 @@ class CrossReferenceReader {
       const header = /^\s*(\d+)\s+(\d+)/.exec(this.source.readText(offset, 64));
       if (!header) return this.readTrailer(offset);
       offset += header[0].length;
-      const endNumber = Number(header[1]) + Number(header[2]);
-      for (let first = Number(header[1]); first < endNumber; first += ENTRIES_PER_YIELD) {
+      await this.control.yieldControl();
+      const startNumber = Number(header[1]);
+      const endNumber = startNumber + Number(header[2]);
+      for (let first = startNumber; first < endNumber; first += ENTRIES_PER_YIELD) {
+        if (first > startNumber) await this.control.yieldControl();
         const count = Math.min(ENTRIES_PER_YIELD, endNumber - first);
         offset += this.readTableEntries(offset, first, count, freeNumbers);
-        await this.control.yieldControl();
       }
     }
   }

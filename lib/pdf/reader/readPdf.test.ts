@@ -148,6 +148,7 @@ describe('limits', () => {
 
   test.each([
     ['a cyclic page tree', createRawPdf({ objects: { 2: '<</Count 1/Kids[2 0 R]>>' } })],
+    ['an array of a million values', createPdfWithValue(`[${'0 '.repeat(1_000_000)}]`)],
     ['deeply nested arrays', createPdfWithValue(`<</A ${'['.repeat(100_000)}>>`)],
     [
       'a stream that is its own length',

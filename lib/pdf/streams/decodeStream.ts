@@ -19,6 +19,7 @@ const ZLIB_HEADER_SIZE_BYTES = 2;
 /** Deflate expands at most 1032-fold, so this bounds one step of work at about 2 MB of output. */
 const INFLATE_INPUT_SIZE_BYTES = 2048;
 const OUTPUT_CHUNK_SIZE_BYTES = 16 * 1024;
+const CHUNKS_PER_STEP = 4;
 
 /** The filters that pdf-lib decodes, by name and by abbreviation. */
 const PDF_LIB_FILTERS = new Map(
@@ -41,7 +42,7 @@ export function decodeStream(stream: PDFStream): Uint8Array {
   return step.value;
 }
 
-/** `decodeStream` as a generator that pauses after each chunk, so that its caller can yield. */
+/** `decodeStream` as a generator that pauses every few chunks, so that its caller can yield. */
 export function* decodeStreamInSteps(stream: PDFStream): Generator<void, Uint8Array> {
   const parameterList = getElements(stream.dict, 'DecodeParms');
   assertWithinLimit('decodedSizeBytes', stream.getContentsSize());
@@ -55,8 +56,7 @@ export function* decodeStreamInSteps(stream: PDFStream): Generator<void, Uint8Ar
     for (const chunk of applyFilter(filter, parameters, bytes)) {
       sizeBytes += chunk.length;
       assertWithinLimit('decodedSizeBytes', sizeBytes);
-      chunks.push(chunk);
-      yield;
+      if (chunks.push(chunk) % CHUNKS_PER_STEP === 0) yield;
     }
     bytes = yield* reversePredictor(concatenateChunks(chunks, sizeBytes), parameters);
   }

@@ -1,5 +1,5 @@
 const SPACE = String.raw`[\0\t\n\f\r ]`;
-const REGULAR_CHARACTER = String.raw`[^\0\t\n\f\r ()<>[\]{}/%]`;
+export const REGULAR_CHARACTER = String.raw`[^\0\t\n\f\r ()<>[\]{}/%]`;
 
 const TOKEN_ALTERNATIVES = [
   `/${REGULAR_CHARACTER}*`, // name
@@ -36,6 +36,11 @@ export class Lexer {
       if (text[start] === '(') return this.readLiteralString();
       if (!IGNORED_TOKEN_STARTS.has(text[start] ?? '')) return text.slice(start, this.position);
     }
+  }
+
+  skipMatch(stickyPattern: RegExp): void {
+    stickyPattern.lastIndex = this.position;
+    if (stickyPattern.test(this.text)) this.position = stickyPattern.lastIndex;
   }
 
   private readLiteralString(): string {

@@ -12,7 +12,7 @@ import {
   type PDFObject,
 } from 'pdf-lib';
 
-import { assertWithinLimit } from '@/lib/pdf/limits';
+import { assertWithinLimit, LIMITS } from '@/lib/pdf/limits';
 
 import type { Lexer } from './lexer';
 
@@ -32,14 +32,17 @@ export function parseName(token: string): PDFName {
 export class ObjectParser {
   /** Names, numbers and references are immutable, recur often, and are slow to construct. */
   private readonly valueByToken = new Map(KEYWORD_VALUES);
+  private valueCount = 0;
 
   constructor(private readonly context: PDFContext) {}
 
   parseObject(lexer: Lexer): PDFObject {
+    this.valueCount = 0;
     return this.parseValue(lexer, lexer.readToken(), 0);
   }
 
   private parseValue(lexer: Lexer, token: string, depth: number): PDFObject {
+    if (++this.valueCount > LIMITS.valueCount) assertWithinLimit('valueCount', this.valueCount);
     const cachedValue = this.valueByToken.get(token);
     if (cachedValue) return cachedValue;
     if (token === '<<') return this.parseDict(lexer, depth + 1);
