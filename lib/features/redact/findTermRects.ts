@@ -14,7 +14,7 @@ import { findTermMatches } from './termSearch';
 /** Paddings are fractions of the line's height. A font's boxes are tight around each glyph. */
 const EXACT_PADDING_RATIO = 0.2;
 /** The boxes of an OCR layer often start at the baseline, and omit the descenders. */
-const APPROXIMATE_PADDING_RATIO = 0.35;
+const APPROXIMATE_PADDING_RATIO = 0.25;
 const EMPTY_RECT: PageRect = { x: 0, y: 0, w: 0, h: 0 };
 const WORD_CHARACTER_PATTERN = new RegExp(`[^\\s${UNSPACED_LETTERS}]`);
 const DIGIT_BY_LOOKALIKE: Record<string, string> = {

@@ -9,7 +9,7 @@ export interface RedactionMark {
 
 export interface RedactionTerm {
   text: string;
-  /** The pages on which the user removed the term's marks. Verification accepts the term there. */
+  /** The pages on which the user deleted a mark of the term. Verification accepts the term there. */
   exemptPageIndexes: number[];
 }
 

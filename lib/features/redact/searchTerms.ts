@@ -1,6 +1,6 @@
 import type { JobContext } from '@/lib/documents/context';
 import type { OpenDocument } from '@/lib/documents/openDocument';
-import type { PageRect } from '@/lib/model/geometry';
+import { uniteRects, type PageRect } from '@/lib/model/geometry';
 import { startPage } from '@/lib/model/job';
 
 import type { DocumentText, PageText } from './documentText';
@@ -13,6 +13,13 @@ import {
 import { containsAnyTerm, type TermSearch } from './termSearch';
 
 const ANNOTATION_PADDING_RATIO = 0.05;
+
+/** Returns true when each rectangle contains the other's centre. */
+function isSameOccurrence(first: PageRect, second: PageRect): boolean {
+  const distanceX = Math.abs(first.x + first.w / 2 - (second.x + second.w / 2));
+  const distanceY = Math.abs(first.y + first.h / 2 - (second.y + second.h / 2));
+  return distanceX < Math.min(first.w, second.w) / 2 && distanceY < Math.min(first.h, second.h) / 2;
+}
 
 async function findPageRects(
   { services: { pdfEngine } }: JobContext,
@@ -34,8 +41,14 @@ async function findPageRects(
     const findRects = page.isTextLayer ? findRecognizedRects : findExactRects;
     rects.push(...findRects(characters, term, pageSize));
   }
-  if (recognizedCharacters)
-    rects.push(...findRecognizedRects(recognizedCharacters, term, pageSize));
+  if (!recognizedCharacters) return rects;
+  // OCR also reads the page's own text, which already has its marks.
+  for (const pixelRect of findRecognizedRects(recognizedCharacters, term, pageSize)) {
+    const index = rects.findIndex((rect) => isSameOccurrence(rect, pixelRect));
+    const rect = rects[index];
+    if (rect) rects[index] = uniteRects(rect, pixelRect);
+    else rects.push(pixelRect);
+  }
   return rects;
 }
 
