@@ -1,6 +1,10 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { Redaction, RedactionMark } from '@/lib/features/redact/redaction';
+import {
+  groupRectsByPage,
+  type Redaction,
+  type RedactionMark,
+} from '@/lib/features/redact/redaction';
 import { isSameTerm, type TermSearch } from '@/lib/features/redact/termSearch';
 import type { PageRect } from '@/lib/model/geometry';
 
@@ -109,14 +113,18 @@ export function createRedactionStore(): StoreApi<RedactionState> {
   });
 }
 
-/** A page on which a search found its term, and which now has no mark, was unmarked by the user. */
+/** Returns the pages on which the user deleted a mark that `search` had created. */
+function listUnmarkedPages(search: TermSearch, marks: DraftMark[]): number[] {
+  const keptRectsByPage = groupRectsByPage(marks.filter((mark) => mark.term === search.text));
+  return [...groupRectsByPage(search.marks)]
+    .filter(([pageIndex, rects]) => (keptRectsByPage.get(pageIndex)?.length ?? 0) < rects.length)
+    .map(([pageIndex]) => pageIndex);
+}
+
 export function createRedaction({ marks, searches }: RedactionDraft): Redaction {
-  const markedPageIndexes = new Set(marks.map((mark) => mark.pageIndex));
   const terms = searches.map((search) => ({
     text: search.text,
-    exemptPageIndexes: [...new Set(search.marks.map((mark) => mark.pageIndex))].filter(
-      (pageIndex) => !markedPageIndexes.has(pageIndex),
-    ),
+    exemptPageIndexes: listUnmarkedPages(search, marks),
   }));
   return { marks, terms };
 }

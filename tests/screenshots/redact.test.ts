@@ -1,0 +1,99 @@
+import { createScannedPdf } from '@/dev/samples/samplePdf';
+import { getPointIn } from '@/tests/support/browser/touch';
+import { createPageImage } from '@/tests/support/imageFixtures';
+
+import { expect, test } from './fixtures';
+
+const route = ([{ id }]) => `/document/${id}/redact`;
+
+function tapButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).tap();
+}
+
+async function markTerm(page, term) {
+  await page.getByLabel('Find and mark').fill(term);
+  await page.keyboard.press('Enter');
+}
+
+test('marking', async ({ app, page, touch, capture }) => {
+  await app.open({ samples: ['Bank statement March'], route });
+  await expect(page.getByTestId('page-image-1')).toBeVisible();
+  await capture('redact-empty');
+
+  await page.getByLabel('Find and mark').fill('4410 2287 9031');
+  await capture('redact-typing');
+  await tapButton(page, 'Mark every match');
+  await expect(page.getByText(/\d marked/)).toBeVisible();
+  await capture('redact-marked');
+
+  const firstPage = page.getByTestId('page-1');
+  await touch.drag(
+    await getPointIn(firstPage, { x: 0.55, y: 0.3 }),
+    await getPointIn(firstPage, { x: 0.9, y: 0.38 }),
+  );
+  await markTerm(page, 'Nobody');
+  await expect(page.getByText('No matches')).toBeVisible();
+  await capture('redact-selected');
+  await app.setFontScale(1.3);
+  await capture('redact-selected-large-text');
+  await app.setFontScale(1);
+
+  await tapButton(page, 'Review list');
+  await capture('redact-list');
+  await tapButton(page, 'Done');
+  await tapButton(page, 'Back');
+  await capture('redact-discard');
+});
+
+test('suggestions and result', async ({ app, page, capture }) => {
+  await app.open({ samples: ['Bank statement March'], route });
+  await tapButton(page, 'Suggest details to hide');
+  await page.getByRole('checkbox', { name: /4410/ }).tap();
+  await page.getByRole('checkbox', { name: /IBAN/ }).tap();
+  await capture('redact-suggestions');
+
+  await tapButton(page, 'Mark 2 selected');
+  await expect(page.getByText(/areas on/)).toBeVisible();
+  await app.setFontScale(1.3);
+  await capture('redact-large-text');
+  await app.setFontScale(1);
+
+  await tapButton(page, 'Export redacted copy');
+  await expect(page.getByText('Redacted and checked')).toBeVisible({ timeout: 60_000 });
+  await capture('redact-done');
+});
+
+test('scanned pages', async ({ app, page, capture }) => {
+  const images = [await createPageImage(), await createPageImage({ isBlurred: true })];
+  await app.open({
+    documents: [{ title: 'Letter', bytes: await createScannedPdf(images) }],
+    route,
+  });
+  await tapButton(page, 'Suggest details to hide');
+  await expect(page.getByText('Nothing to suggest')).toBeVisible({ timeout: 60_000 });
+  await capture('redact-no-suggestions');
+
+  await tapButton(page, 'Close');
+  await markTerm(page, 'deposit');
+  await expect(page.getByText(/\d marked/)).toBeVisible();
+  await capture('redact-scan');
+  await tapButton(page, 'Export redacted copy');
+  await capture('redact-unsearchable');
+});
+
+test('progress and failure', async ({ app, page, capture }) => {
+  await app.open({ samples: ['Bank statement March'], route });
+  await tapButton(page, 'Add an area');
+  // The job waits at its first read of the copy, which then seems to have kept its text.
+  await page.evaluate(() => {
+    const text = new Promise((resolve) => (window.resolveText = resolve));
+    window.previewControl.services.pdfEngine.extractPageText = () => text;
+  });
+
+  await tapButton(page, 'Export redacted copy');
+  await expect(page.getByText('Checking the result')).toBeVisible({ timeout: 60_000 });
+  await capture('redact-progress');
+  await page.evaluate(() => window.resolveText('Account'));
+  await expect(page.getByText("The redaction couldn't be verified")).toBeVisible();
+  await capture('redact-unverified');
+});
