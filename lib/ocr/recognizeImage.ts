@@ -6,7 +6,7 @@ import type { OcrStatus } from '@/lib/model/ocrResult';
 import type { Services } from '@/lib/services/services';
 
 import { detectLines } from './detectLines';
-import { findPrintedRegion } from './findPrintedRegion';
+import { findPrintedRegions } from './findPrintedRegions';
 import { rateImageQuality } from './imageQuality';
 import { type LineBox, transformBox } from './lineBox';
 import { measureTiles } from './measureTiles';
@@ -45,8 +45,8 @@ function findReadableLines(
     const tiles = await measureTiles(graphics, models.qualityTiles, reducedPage);
     if (rateImageQuality(tiles, true).quality === 'low') return [];
     await context.yieldControl();
-    const region = findPrintedRegion(tiles, getRasterSize(reducedPage));
-    const boxes = await detectLines(graphics, models.detector, reducedPage, region);
+    const regions = findPrintedRegions(tiles, getRasterSize(reducedPage));
+    const boxes = await detectLines(graphics, models.detector, reducedPage, regions);
     const scaleX = page.width() / reducedPage.width();
     const scaleY = page.height() / reducedPage.height();
     return boxes.map((box) => transformBox(box, ({ x, y }) => ({ x: x * scaleX, y: y * scaleY })));

@@ -1,4 +1,5 @@
 import { getDominantAngle, isPerpendicular, type LineBox, reverseBox } from './lineBox';
+import { mapInSequence } from './mapInSequence';
 import type { RecognizedLine } from './recognizeLine';
 import { computeMean, computeSum } from './statistics';
 
@@ -10,15 +11,6 @@ const UPRIGHT_SCORE = 0.95;
 /** Upside-down print is read as lookalike letters with scores up to about this value. */
 const LOOKALIKE_SCORE = 0.8;
 const MIN_REVERSAL_ADVANTAGE = 1.3;
-
-async function recognizeBoxes(
-  boxes: LineBox[],
-  recognizeBox: RecognizeBox,
-): Promise<RecognizedLine[]> {
-  const lines: RecognizedLine[] = [];
-  for (const box of boxes) lines.push(await recognizeBox(box));
-  return lines;
-}
 
 function sumEvidence(lines: RecognizedLine[]): number {
   const characters = lines.flatMap((line) => line.characters);
@@ -35,17 +27,17 @@ async function recognizeParallelBoxes(
   const sortedBoxes = [...boxes].sort((first, second) => second.lengthPx - first.lengthPx);
   const sampleBoxes = sortedBoxes.slice(0, SAMPLE_LINE_COUNT);
   const otherBoxes = sortedBoxes.slice(SAMPLE_LINE_COUNT);
-  const sample = await recognizeBoxes(sampleBoxes, recognizeBox);
+  const sample = await mapInSequence(sampleBoxes, recognizeBox);
   if (computeMean(sample.map((line) => line.score)) < UPRIGHT_SCORE) {
-    const reversedSample = await recognizeBoxes(sampleBoxes.map(reverseBox), recognizeBox);
+    const reversedSample = await mapInSequence(sampleBoxes.map(reverseBox), recognizeBox);
     if (sumEvidence(reversedSample) > MIN_REVERSAL_ADVANTAGE * sumEvidence(sample)) {
       return [
         ...reversedSample,
-        ...(await recognizeBoxes(otherBoxes.map(reverseBox), recognizeBox)),
+        ...(await mapInSequence(otherBoxes.map(reverseBox), recognizeBox)),
       ];
     }
   }
-  return [...sample, ...(await recognizeBoxes(otherBoxes, recognizeBox))];
+  return [...sample, ...(await mapInSequence(otherBoxes, recognizeBox))];
 }
 
 /**
