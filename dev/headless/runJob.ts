@@ -5,7 +5,8 @@ import { createNodeServices } from '@/dev/node/services';
 import { createJobContext, type JobContext } from '@/lib/documents/context';
 import { withOpenDocument } from '@/lib/documents/openDocument';
 import { openLibrary } from '@/lib/documents/openLibrary';
-import { exportPdf } from '@/lib/features/export/exportPdf';
+import { exportDocument } from '@/lib/features/export/exportDocument';
+import { createDefaultRequest } from '@/lib/features/export/exportRequest';
 import { describeError } from '@/lib/model/describeError';
 
 import { importInputs } from './importInputs';
@@ -37,7 +38,7 @@ async function runSteps(context: JobContext, job: Job, report: JobReport): Promi
     document = result.document;
     if (outputPassword !== undefined) password = outputPassword;
   }
-  await exportPdf(context, document);
+  await exportDocument(context, { document, source: null }, createDefaultRequest(document), 'save');
 }
 
 /** Imports into an empty library, applies the steps, and exports the last document. */

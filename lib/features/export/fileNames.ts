@@ -17,6 +17,17 @@ export function createBaseName(title: string): string {
   return baseName || DEFAULT_BASE_NAME;
 }
 
+/** Like `createBaseName`, and drops an extension that the user typed. */
+export function createExportName(fileName: string): string {
+  return createBaseName(fileName.replace(/\.(pdf|png|jpe?g)\s*$/i, ''));
+}
+
+/** Pads the page number to the width of `pageCount`, so that the names sort in page order. */
+export function createPageName(baseName: string, pageIndex: number, pageCount: number): string {
+  if (pageCount === 1) return baseName;
+  return `${baseName} - page ${String(pageIndex + 1).padStart(String(pageCount).length, '0')}`;
+}
+
 /** Appends " (2)", " (3)" and so on until the name differs from `usedNames` in any case. */
 export function createUniqueName(baseName: string, usedNames: string[]): string {
   const lowercaseNames = new Set(usedNames.map((name) => name.toLowerCase()));

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+
+import { JobSheet } from '@/components/job/JobSheet';
+import { DocumentCard } from '@/components/library/DocumentCard';
+import { TOOLS } from '@/components/tools/toolRegistry';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { IconTile } from '@/components/ui/IconTile';
+import { ToolFrame } from '@/components/ui/ToolFrame';
+import { useDocumentSession } from '@/context/documentSession';
+import { isShareable } from '@/lib/features/export/exportRequest';
+import type { Annotation } from '@/lib/model/annotation';
+
+import { ExportOptions } from './ExportOptions';
+import { ExportResult } from './ExportResult';
+import { ExportSummary } from './ExportSummary';
+import { useExportForm } from './useExportForm';
+import { useExportJob } from './useExportJob';
+
+const { heading } = TOOLS.export;
+
+/** The form, the running export and its result. */
+export function ExportSteps({ annotations }: { annotations: Annotation[] }): ReactElement {
+  const { document } = useDocumentSession();
+  const form = useExportForm(document);
+  const { job, exportJob, needsConfirmation, startExport, clearExport } = useExportJob(annotations);
+  const { request } = form;
+
+  if (exportJob?.state === 'done' && exportJob.destination === 'save') {
+    return <ExportResult document={document} request={exportJob} onExportAgain={clearExport} />;
+  }
+
+  return (
+    <ToolFrame
+      {...heading}
+      subtitle={document.title}
+      footer={
+        <ButtonRow>
+          <Button
+            label="Save to device"
+            icon="tray-arrow-down"
+            variant="secondary"
+            isDisabled={!request}
+            onPress={() => request && startExport(request, 'save')}
+          />
+          <Button
+            label="Share"
+            icon="share-variant-outline"
+            isDisabled={!request || !isShareable(request)}
+            onPress={() => request && startExport(request, 'share')}
+          />
+        </ButtonRow>
+      }
+    >
+      {request ? (
+        <ExportSummary request={request} annotations={annotations} />
+      ) : (
+        <DocumentCard document={document} subtitle="Check the marked field" />
+      )}
+      <ExportOptions document={document} annotations={annotations} form={form} />
+      <JobSheet job={job} title="Exporting" icon={heading.icon} tone={heading.tone} />
+      {exportJob && (
+        <ConfirmSheet
+          isVisible={needsConfirmation}
+          leading={<IconTile icon="certificate-outline" tone="amber" />}
+          title="This PDF has a certificate signature"
+          message="This export will not keep that signature valid. To keep it, export all pages without annotations."
+          confirmLabel="Export anyway"
+          cancelLabel="Go back"
+          onConfirm={() =>
+            startExport({ ...exportJob, mayInvalidateSignature: true }, exportJob.destination)
+          }
+          onClose={clearExport}
+        />
+      )}
+    </ToolFrame>
+  );
+}
