@@ -88,6 +88,16 @@ test.each([
   ).toBeNull();
 });
 
+test('an image that keeps its size keeps its sharpness', async () => {
+  const source = await openFixture(context, await createScannedPdf([await createPageImage()]));
+
+  const copy = await compressToFraction(source, 0.95);
+
+  const options = { dpi: 150 };
+  const pixels = await renderPagePixels(copy.filePath, options);
+  expect(findChangedRect(await renderPagePixels(source.path, options), pixels, 60)).toBeNull();
+});
+
 test('text stays text', async () => {
   const source = await openPageWithImage(formatImage([40], '/ColorSpace/DeviceGray'));
 

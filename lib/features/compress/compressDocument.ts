@@ -18,11 +18,12 @@ const SIZE_MARGIN_BYTES = 1000;
  * Creates a copy of at most `targetBytes`, with its large images at the best quality that fits.
  * Rejects with `SizeLimitError` when there is none.
  */
-export function compressDocument(
+export async function compressDocument(
   context: JobContext,
   source: OpenDocument,
   targetBytes: number,
 ): Promise<Document> {
+  if (!(targetBytes > 0)) throw new RangeError(`targetBytes ${targetBytes} is not positive`);
   if (source.document.sizeBytes <= targetBytes) {
     return createDerivedDocument(context, source, 'compress', null);
   }

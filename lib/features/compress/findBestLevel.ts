@@ -7,7 +7,7 @@ export interface LevelSizes {
   measureSize(level: CompressionLevel): Promise<number>;
 }
 
-export interface MeasuredLevel {
+interface MeasuredLevel {
   level: CompressionLevel;
   sizeBytes: number;
 }

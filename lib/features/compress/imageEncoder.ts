@@ -5,7 +5,7 @@ import { withVerifiedOutput } from '@/lib/documents/outputFile';
 import type { JobControl } from '@/lib/model/job';
 import { copyStream } from '@/lib/pdf/fileStream';
 import { embedJpegFile } from '@/lib/pdf/images/embedJpeg';
-import { appendImagePage } from '@/lib/pdf/images/imagePage';
+import { createImagePage } from '@/lib/pdf/images/imagePage';
 import { getStream, type DictLiteral } from '@/lib/pdf/objects';
 import type { PdfFile } from '@/lib/pdf/pdfFile';
 import { writePdf } from '@/lib/pdf/writer/writePdf';
@@ -24,6 +24,11 @@ export interface ImageEncoder {
 const DISPLAY_KEYS = ['SMask', 'Mask', 'OC', 'Interpolate', 'Intent', 'StructParent'];
 /** A smaller saving is not worth the loss of quality. */
 const MAX_SIZE_RATIO = 0.95;
+/**
+ * A render stretches the page to the image's pixels. With a power of two the scale is exact;
+ * otherwise the engine can round the image up by a pixel, which blurs it.
+ */
+const IMAGE_PAGE_SIZE = { widthPt: 1024, heightPt: 1024 };
 
 /**
  * Encodes images by rendering each from a page of its own. So the engine, off the JavaScript
@@ -86,13 +91,13 @@ async function createImagesPdf(
   pdf: PdfFile,
   images: LargeImage[],
 ): Promise<PdfFile> {
-  const imagesPdf = { ...pdf, catalog: pdf.context.obj({ Type: 'Catalog' }), pages: [] };
+  const imagesPdf: PdfFile = { ...pdf, catalog: pdf.context.obj({ Type: 'Catalog' }), pages: [] };
   for (const image of images) {
     await control.yieldControl();
     const dict = image.stream.dict.clone();
     for (const key of DISPLAY_KEYS) dict.delete(PDFName.of(key));
     const ref = pdf.context.register(copyStream(image.stream, dict));
-    appendImagePage(imagesPdf, { ...image, ref });
+    imagesPdf.pages.push(createImagePage(imagesPdf, { ...image, ref }, IMAGE_PAGE_SIZE));
   }
   return imagesPdf;
 }
