@@ -17,7 +17,7 @@ export interface PaintedImage extends PixelSize {
   matrix: Matrix;
 }
 
-export interface ContentListener {
+interface ContentListener {
   onImage(image: PaintedImage): void;
   onText(isInvisible: boolean): void;
 }

@@ -4,14 +4,14 @@ import type { JobControl } from '@/lib/model/job';
 import { getArray, getDict, getDicts, getName, getValue } from '@/lib/pdf/objects';
 import { toBinaryString } from '@/lib/pdf/syntax/binaryString';
 
-export interface NamedDestination {
+interface NamedDestination {
   /** A name of the catalog's `Dests`, or a string of the name tree. */
   name: PDFName | PDFString | PDFHexString;
   destination: PDFArray;
 }
 
 /** By the bytes of the name. */
-export type NamedDestinations = Map<string, NamedDestination>;
+type NamedDestinations = Map<string, NamedDestination>;
 
 export async function readNamedDestinations(
   catalog: PDFDict,

@@ -38,7 +38,7 @@ function isInHexString({ text, position }: Lexer): boolean {
   return text[position - 1] === '<' && !text.includes('>', position);
 }
 
-export interface IndirectObject {
+interface IndirectObject {
   objectNumber: number;
   object: PDFObject;
 }

@@ -16,7 +16,7 @@ export type ObjectLocation =
 
 export type ObjectLocations = Map<number, ObjectLocation>;
 
-export interface CrossReferences {
+interface CrossReferences {
   trailer: PDFDict;
   locations: ObjectLocations;
 }
