@@ -10,7 +10,7 @@ function createTypedMark(widthPx: number, heightPx = 64) {
 const MARK = createTypedMark(320);
 
 async function createStoreWithMark(role = 'signature') {
-  const { getState } = createSignStore(0, async () => ({ widthPt: 595, heightPt: 842 }));
+  const { getState } = createSignStore(async () => ({ widthPt: 595, heightPt: 842 }));
   await getState().addMark(role, MARK, { x: 0.5, y: 0.5 });
   return { getState, ...getState(), placement: getState().placements[0] };
 }

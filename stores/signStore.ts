@@ -43,13 +43,10 @@ interface SignState {
 export type SignStore = StoreApi<SignState>;
 
 const SIGNATURE_CENTER: PagePoint = { x: 0.5, y: 0.75 };
-const INITIALS_CENTER: PagePoint = { x: 0.89, y: 0.95 };
+const INITIALS_CENTER: PagePoint = { x: 0.92, y: 0.9 };
 
 /** Each Sign screen owns one store, so the marks are released with the screen. */
-export function createSignStore(
-  initialPageIndex: number,
-  loadPageSize: (pageIndex: number) => Promise<PageSize>,
-): SignStore {
+export function createSignStore(loadPageSize: (pageIndex: number) => Promise<PageSize>): SignStore {
   let lastId = 0;
 
   return createStore<SignState>()((set, get) => {
@@ -66,7 +63,7 @@ export function createSignStore(
     }
 
     return {
-      pageIndex: initialPageIndex,
+      pageIndex: 0,
       placements: [],
       selectedId: null,
       reusableMarks: {},

@@ -39,6 +39,8 @@ const KIND_OPTIONS = [
   { value: 'image', label: 'Image' },
 ] as const;
 
+const SIDEBAR_WIDTH = 256;
+
 /** Step one of Sign: draw, type or pick a mark. */
 export function MarkEditor({ role, draftState, onDone, onBack }: MarkEditorProps): ReactElement {
   const { graphics } = useServices();
@@ -83,17 +85,18 @@ export function MarkEditor({ role, draftState, onDone, onBack }: MarkEditorProps
 
   if (draft.kind === 'drawn' && width > height) {
     return (
-      <ToolFrame {...frameProps} isFullBleed>
+      <ToolFrame
+        {...frameProps}
+        actions={<View style={styles.action}>{submitButton}</View>}
+        isFullBleed
+      >
         <View style={[styles.landscape, { marginBottom: insets.bottom }]}>
           <SignaturePad {...padProps} style={styles.landscapePad} />
-          <View style={styles.sidebar}>
-            <ScrollView contentContainerStyle={styles.group}>
-              {kindPicker}
-              <PadControls {...draftState} />
-              <VisualMarkNotice />
-            </ScrollView>
-            {submitButton}
-          </View>
+          <ScrollView style={styles.sidebar} contentContainerStyle={styles.group}>
+            {kindPicker}
+            <PadControls {...draftState} />
+            <VisualMarkNotice />
+          </ScrollView>
         </View>
       </ToolFrame>
     );
@@ -122,5 +125,6 @@ const styles = StyleSheet.create({
   portraitPad: { aspectRatio: 3 / 2, maxHeight: 320, width: '100%' },
   landscape: { flex: 1, flexDirection: 'row', gap: SPACING.lg, padding: SPACING.md },
   landscapePad: { flex: 1 },
-  sidebar: { width: 256, gap: SPACING.sm },
+  sidebar: { width: SIDEBAR_WIDTH, flexGrow: 0 },
+  action: { width: SIDEBAR_WIDTH, marginRight: SPACING.sm },
 });

@@ -80,4 +80,6 @@ export function MarkToolbar(props: MarkToolbarProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ toolbar: { marginHorizontal: -SPACING.md } });
+const styles = StyleSheet.create({
+  toolbar: { marginHorizontal: -SPACING.md, marginTop: SPACING.xs },
+});

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { DiscardSheet } from '@/components/job/DiscardSheet';
 import { useOpenDocument, usePageRenderer } from '@/context/documentSession';
-import { useDocument } from '@/hooks/useDocument';
+import { useLibrary } from '@/hooks/useLibrary';
 import { useSignatureDraft } from '@/hooks/useSignatureDraft';
 import { useUnsavedWorkGuard } from '@/hooks/useUnsavedWorkGuard';
 import type { SignatureMark } from '@/lib/features/sign/signatureMark';
@@ -26,18 +26,23 @@ interface SignStepsProps {
 /** Owns every stroke, text and image of Sign, so unmounting it discards them. */
 export function SignSteps({ onSigned }: SignStepsProps): ReactElement {
   const { document } = useOpenDocument();
-  const { lastPageIndex } = useDocument(document.id).data ?? document;
+  const { repo } = useLibrary();
   const renderer = usePageRenderer();
-  const [store] = useState(() =>
-    createSignStore(lastPageIndex, (pageIndex) => renderer.loadPageSize(pageIndex)),
-  );
-  const { placements, addMark, replaceMark } = useStore(store);
+  const [store] = useState(() => createSignStore((pageIndex) => renderer.loadPageSize(pageIndex)));
+  const { placements, addMark, replaceMark, showPage } = useStore(store);
   const [step, setStep] = useState<SignStep>({ name: 'signature' });
   const draftState = useSignatureDraft();
   const [signature, setSignature] = useState<SignatureMark | null>(null);
   const guard = useUnsavedWorkGuard(draftState.hasInput || placements.length > 0);
 
+  /** The open `document` still has the page index from before the user read it. */
+  async function showLastReadPage(): Promise<void> {
+    const storedDocument = await repo.documents.findDocument(document.id);
+    showPage(storedDocument?.lastPageIndex ?? 0);
+  }
+
   async function placeSignature(mark: SignatureMark): Promise<void> {
+    if (!signature) await showLastReadPage();
     const isPlaced = placements.some((placement) => placement.mark === signature);
     if (signature && isPlaced) replaceMark(signature, mark);
     else await addMark('signature', mark);

@@ -75,8 +75,8 @@ test('closing punctuation of right-to-left text is on the left', async () => {
 });
 
 test('a script that the font lacks is drawn with glyphs, not with identical boxes', async () => {
-  const first = await createImage(styleText('מ', 'Great Vibes'), 20);
-  const second = await createImage(styleText('ש', 'Great Vibes'), 20);
+  const first = await createImage(styleText('Ж', 'Dancing Script'), 20);
+  const second = await createImage(styleText('Ю', 'Dancing Script'), 20);
 
   expect(first.alphaPng).not.toEqual(second.alphaPng);
 });

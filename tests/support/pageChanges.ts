@@ -37,3 +37,10 @@ export function matchRect(rect: Partial<PageRect>) {
   const entries = Object.entries(rect).map(([key, value]) => [key, expect.closeTo(value, 1.5)]);
   return expect.objectContaining(Object.fromEntries(entries));
 }
+
+/** Returns the largest difference between the values of two rectangles. */
+export function getRectDistance(first: PageRect, second: PageRect) {
+  return Math.max(
+    ...(['x', 'y', 'w', 'h'] as const).map((key) => Math.abs(first[key] - second[key])),
+  );
+}

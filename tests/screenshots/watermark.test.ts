@@ -1,0 +1,46 @@
+import { tapButton } from '@/tests/support/browser/signSteps';
+
+import { expect, test } from './fixtures';
+
+test.beforeEach(async ({ app, page }) => {
+  await app.open({
+    samples: ['Lease agreement'],
+    route: ([{ id }]) => `/document/${id}/watermark`,
+  });
+  await page.getByTestId('page-1').getByTestId('watermark-preview').waitFor();
+});
+
+test('watermark: form', async ({ app, page, capture }) => {
+  await capture('watermark');
+  await page.getByRole('textbox').fill('');
+  await capture('watermark-invalid');
+  await page.getByRole('textbox').fill('Копия для банка');
+  await page.getByRole('radio', { name: 'Horizontal' }).tap();
+  await page.getByRole('radio', { name: 'Large' }).tap();
+  await app.setFontScale(1.3);
+  await capture('watermark-large-text');
+});
+
+test('watermark: in progress and cancelled', async ({ page, capture }) => {
+  await page.evaluate(() => {
+    window.previewControl.services.yieldToEventLoop = () =>
+      new Promise((resolve) => setTimeout(resolve, 800));
+  });
+  await tapButton(page, 'Create copy');
+  await page.getByText('Page 2 of 12').waitFor();
+  await capture('watermark-progress');
+  await tapButton(page, 'Cancel');
+  await expect(page.getByText('Cancelled. Nothing was changed.')).toBeVisible();
+  await capture('watermark-cancelled');
+});
+
+test('watermark: error and done', async ({ app, page, capture }) => {
+  await app.setFreeBytes(0);
+  await tapButton(page, 'Create copy');
+  await expect(page.getByText('Not enough storage')).toBeVisible();
+  await capture('watermark-error');
+  await app.setFreeBytes(null);
+  await tapButton(page, 'Try again');
+  await expect(page.getByText('Watermark added')).toBeVisible();
+  await capture('watermark-done');
+});
