@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { FailureSheet } from '@/components/job/FailureSheet';
+import type { Annotation } from '@/lib/model/annotation';
+import { showToast } from '@/stores/toast';
 
 import { AnnotationEditSheet } from './AnnotationEditSheet';
+import { ANNOTATION_STYLES } from './annotationStyles';
 import type { AnnotationEditor } from './useAnnotationEditor';
 
 /** The edit sheet stays open until its change is stored, so a failed save loses no typed text. */
@@ -10,6 +13,14 @@ export function AnnotationEditorSheets({ editor }: { editor: AnnotationEditor })
   const { editedAnnotation, failure, applyChange } = editor;
   const before = editor.annotations.find(({ id }) => id === editedAnnotation?.id) ?? null;
   const closeSheet = (): void => editor.editAnnotation(null);
+
+  function finishDeletion(annotation: Annotation): void {
+    closeSheet();
+    showToast(`${ANNOTATION_STYLES[annotation.type].label} deleted`, {
+      label: 'Undo',
+      onPress: () => applyChange({ before: null, after: annotation }),
+    });
+  }
 
   return (
     <>
@@ -19,7 +30,9 @@ export function AnnotationEditorSheets({ editor }: { editor: AnnotationEditor })
           annotation={editedAnnotation}
           isNew={before === null}
           onSave={(after) => applyChange({ before, after }, closeSheet)}
-          onDelete={() => applyChange({ before, after: null }, closeSheet)}
+          onDelete={() =>
+            applyChange({ before, after: null }, () => finishDeletion(editedAnnotation))
+          }
           onClose={closeSheet}
         />
       )}

@@ -1,12 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { ErrorView } from '@/components/ui/ErrorView';
-import { ListRow } from '@/components/ui/ListRow';
 import { LoadingView } from '@/components/ui/LoadingView';
 import { Sheet } from '@/components/ui/Sheet';
 import { StateView } from '@/components/ui/StateView';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/context/theme';
+import { useTheme } from '@/hooks/useTheme';
 import type { MarkGeometry } from '@/lib/features/annotations/annotationAppearance';
 import { createMarkGeometry, type MarkType } from '@/lib/features/annotations/snapMark';
 import { getTextInRects } from '@/lib/features/annotations/textLines';
@@ -24,6 +27,7 @@ interface LinePickerSheetProps {
 /** Marks a line without a drag, for TalkBack and switch access. */
 export function LinePickerSheet(props: LinePickerSheetProps): ReactNode {
   const { type, pageIndex, onPick, onClose } = props;
+  const { colors } = useTheme();
   const { data, error, isPending } = useQuery(usePageTextQuery()(pageIndex));
 
   return (
@@ -48,16 +52,27 @@ export function LinePickerSheet(props: LinePickerSheetProps): ReactNode {
             />
           }
           renderItem={({ item: line }) => (
-            <ListRow
-              title={getTextInRects([line], [line.rect])}
+            <Touchable
+              style={[styles.line, { borderColor: colors.border }]}
               onPress={() => {
                 onClose();
                 onPick(createMarkGeometry(type, [line.rect], line.rotation, data.pageSize));
               }}
-            />
+            >
+              <Text>{getTextInRects([line], [line.rect])}</Text>
+            </Touchable>
           )}
         />
       )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  line: {
+    minHeight: TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+    paddingVertical: SPACING.md,
+    borderTopWidth: 1,
+  },
+});

@@ -9,32 +9,22 @@ import {
 } from 'react';
 import { PixelRatio, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { scheduleOnUI } from 'react-native-worklets';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useOpenDocument, usePageRenderer } from '@/context/documentSession';
 import { useTheme } from '@/hooks/useTheme';
-import {
-  getMountedRows,
-  getPageRow,
-  getVisibleRect,
-  PAGE_MARGIN,
-  PAGE_WIDTH,
-} from '@/lib/features/viewer/pageLayout';
-import { getVisibleArea, zoomViewport } from '@/lib/features/viewer/viewport';
+import { getMountedRows, PAGE_MARGIN, PAGE_WIDTH } from '@/lib/features/viewer/pageLayout';
 
-import { animateViewport } from './animatedViewport';
 import { DraftRect } from './DraftRect';
 import { PAGE_CONTROLS_HEIGHT, PageControls } from './PageControls';
-import type { PageReaderAction } from './PageReader';
 import { PageView } from './PageView';
+import { ScrollIndicator } from './ScrollIndicator';
 import { createSurfaceStore, type SurfaceMode } from './surfaceStore';
 import type { DisplayedPage, DrawingMode, PageLocation, PageSurfaceHandle } from './types';
 import { useAnimatedViewport } from './useAnimatedViewport';
+import { useSurfaceCommands } from './useSurfaceCommands';
 import { useSurfaceGesture } from './useSurfaceGesture';
-
-const READER_ZOOM_FACTOR = 1.5;
 
 interface PageSurfaceProps {
   ref?: Ref<PageSurfaceHandle>;
@@ -86,8 +76,9 @@ export function PageSurface({
       return { layout, bounds, ...visibleRange, currentPageIndex, settledView };
     }),
   );
-  const { jumpTo, resizeSurface, applyPageSize } = store.getState();
+  const { resizeSurface, applyPageSize } = store.getState();
   const viewport = useAnimatedViewport(store);
+  const commands = useSurfaceCommands(store, viewport);
   const { gesture, draft } = useSurfaceGesture(store, viewport, drawing, onTap);
 
   useEffect(() => renderer.subscribeToPageSizes(applyPageSize), [renderer, applyPageSize]);
@@ -95,38 +86,7 @@ export function PageSurface({
   const reportPageChange = useEffectEvent((pageIndex: number) => onPageChange?.(pageIndex));
   useEffect(() => reportPageChange(currentPageIndex), [currentPageIndex]);
 
-  useImperativeHandle(ref, () => ({
-    jumpToPage: (pageIndex) => jumpTo({ pageIndex }),
-    jumpToRect: (pageIndex, rect) => jumpTo({ pageIndex, rect }),
-    getVisibleCenter() {
-      const state = store.getState();
-      const row = getPageRow(state.layout, state.currentPageIndex);
-      const { x, y, w, h } = getVisibleRect(row, getVisibleArea(state.viewport, state.bounds));
-      return { pageIndex: row.pageIndex, point: { x: x + w / 2, y: y + h / 2 } };
-    },
-  }));
-
-  const zoomTo = useCallback(
-    (zoom: number) => {
-      const state = store.getState();
-      const center = { x: state.bounds.widthDp / 2, y: state.bounds.heightDp / 2 };
-      state.clearJumpTarget();
-      const zoomedViewport = zoomViewport(state.viewport, zoom, center, state.bounds);
-      scheduleOnUI(animateViewport, viewport, zoomedViewport);
-    },
-    [store, viewport],
-  );
-
-  const runReaderAction = useCallback(
-    (action: PageReaderAction) => {
-      const state = store.getState();
-      if (action === 'nextPage') state.jumpTo({ pageIndex: state.currentPageIndex + 1 });
-      if (action === 'previousPage') state.jumpTo({ pageIndex: state.currentPageIndex - 1 });
-      if (action === 'zoomIn') zoomTo(READER_ZOOM_FACTOR / state.viewport.span);
-      if (action === 'zoomOut') zoomTo(1 / READER_ZOOM_FACTOR / state.viewport.span);
-    },
-    [store, zoomTo],
-  );
+  useImperativeHandle(ref, () => commands, [commands]);
 
   const renderPageOverlay = useCallback(
     (page: DisplayedPage) => (
@@ -168,19 +128,20 @@ export function PageSurface({
               settledView={settledView}
               isVisible={row.pageIndex >= firstIndex && row.pageIndex <= lastIndex}
               renderOverlay={renderPageOverlay}
-              onReaderAction={runReaderAction}
+              onReaderAction={commands.runReaderAction}
             />
           ))}
         </View>
       </GestureDetector>
+      {mode === 'continuous' && <ScrollIndicator viewport={viewport} bounds={bounds} />}
       {hasPageControls && (
         <PageControls
           mode={mode}
           pageIndex={currentPageIndex}
           pageCount={pageCount}
           zoom={settledView.zoom}
-          onJump={(pageIndex) => jumpTo({ pageIndex })}
-          onFit={() => zoomTo(1)}
+          onJump={commands.jumpToPage}
+          onFit={() => commands.zoomTo(1)}
         />
       )}
     </View>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
@@ -40,41 +40,43 @@ export function useSurfaceGesture(
   const [{ beginDrag, getDrag }] = useState(() => createDragTracker(store));
   const [draft, setDraft] = useState<PageDrag | null>(null);
 
-  const { scroll, pinch, doubleTap } = createViewportGestures(
-    viewport,
-    bounds,
-    drawing ? 2 : 1,
-    store.getState().clearJumpTarget,
-  );
+  // Each frame of a drag renders the draft, and must not send the gestures to the UI thread again.
+  const gesture = useMemo(() => {
+    const { scroll, pinch, doubleTap } = createViewportGestures(
+      viewport,
+      bounds,
+      drawing ? 2 : 1,
+      store.getState().clearJumpTarget,
+    );
 
-  const draw = Gesture.Pan()
-    .runOnJS(true)
-    .withTestId('page-surface-draw')
-    .enabled(drawing !== undefined)
-    .maxPointers(1)
-    .minDistance(TAP_SLOP_DP)
-    .onBegin(beginDrag)
-    .onUpdate((event) => setDraft(getDrag(event)))
-    .onEnd((event, isCompleted) => {
-      const drag = getDrag(event);
-      if (isCompleted && drag.rect.w + drag.rect.h > 0) drawing?.onDraw(drag);
-    })
-    .onFinalize(() => setDraft(null));
+    const draw = Gesture.Pan()
+      .runOnJS(true)
+      .withTestId('page-surface-draw')
+      .enabled(drawing !== undefined)
+      .maxPointers(1)
+      .minDistance(TAP_SLOP_DP)
+      .onBegin(beginDrag)
+      .onUpdate((event) => setDraft(getDrag(event)))
+      .onEnd((event, isCompleted) => {
+        const drag = getDrag(event);
+        if (isCompleted && drag.rect.w + drag.rect.h > 0) drawing?.onDraw(drag);
+      })
+      .onFinalize(() => setDraft(null));
 
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .withTestId('page-surface-tap')
-    .maxDistance(TAP_SLOP_DP)
-    .onStart((event) => {
-      const { row, point, isInsidePage } = locatePoint(store.getState(), event);
-      if (isInsidePage) onTap?.({ pageIndex: row.pageIndex, point });
-    });
+    const tap = Gesture.Tap()
+      .runOnJS(true)
+      .withTestId('page-surface-tap')
+      .maxDistance(TAP_SLOP_DP)
+      .onStart((event) => {
+        const { row, point, isInsidePage } = locatePoint(store.getState(), event);
+        if (isInsidePage) onTap?.({ pageIndex: row.pageIndex, point });
+      });
 
-  return {
-    gesture: Gesture.Race(
+    return Gesture.Race(
       Gesture.Simultaneous(scroll, pinch, draw),
       Gesture.Exclusive(doubleTap, tap),
-    ),
-    draft,
-  };
+    );
+  }, [store, viewport, bounds, drawing, onTap, beginDrag, getDrag]);
+
+  return { gesture, draft };
 }

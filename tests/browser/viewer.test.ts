@@ -42,7 +42,8 @@ test('a pinch keeps its focal point, stops at 400% and ends sharp', async ({
   const getFocalPoint = () => getPointIn(page.getByTestId('page-2'), { x: 0.45, y: 0.3 });
   const expectedPoint = await getFocalPoint();
 
-  await touch.pinch(expectedPoint, 8);
+  await touch.pinch(expectedPoint, 4);
+  await touch.pinch(expectedPoint, 4);
 
   await expect(getButton(page, '400% · Fit width')).toBeVisible();
   const { x, y } = await getFocalPoint();

@@ -24,7 +24,8 @@ async function openViewer(pdfOptions = {}, routeSuffix = '') {
 
 const findButton = (name) => screen.findByRole('button', { name });
 const pressButton = async (name) => fireEvent.press(await findButton(name));
-const typeText = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const typeText = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 const listAnnotations = (document) => context.repo.annotations.listAnnotations(document.id);
 
 async function runPageAction(pageLabel, actionName) {

@@ -1,3 +1,5 @@
+import { PDFName } from 'pdf-lib';
+
 import { annotateLease, getButton, jumpToPage, openLease } from '@/tests/support/browser/viewer';
 import { createTextPdf } from '@/tests/support/pdfFixtures';
 
@@ -123,4 +125,16 @@ test('documents that do not open', async ({ app, page, capture }) => {
   }, lease.filePath);
   await getButton(page, lease.title).tap();
   await capture('document-missing');
+});
+
+test('a certificate signature', async ({ app, page, capture }) => {
+  const bytes = await createTextPdf({
+    pageCount: 1,
+    customize: ({ catalog, context }) =>
+      catalog.set(PDFName.of('Perms'), context.obj({ DocMDP: {} })),
+  });
+  const documents = [{ title: 'Tax assessment', bytes }];
+  await app.open({ documents, route: ([{ id }]) => `/document/${id}/watermark` });
+  await expect(page.getByText('This PDF has a certificate signature')).toBeVisible();
+  await capture('certificate-signature');
 });

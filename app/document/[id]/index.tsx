@@ -21,11 +21,13 @@ import { ViewerToolbar } from '@/components/viewer/ViewerToolbar';
 import { useOpenDocument } from '@/context/documentSession';
 import { SPACING } from '@/context/theme';
 import { useSystemBack } from '@/hooks/useSystemBack';
+import { useTheme } from '@/hooks/useTheme';
 
 export default function ViewerScreen(): ReactNode {
   const params = useLocalSearchParams<{ page?: string; query?: string }>();
   const { document } = useOpenDocument();
   const { width, height } = useWindowDimensions();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isLandscape = width > height;
   const surfaceRef = useRef<PageSurfaceHandle>(null);
@@ -92,7 +94,9 @@ export default function ViewerScreen(): ReactNode {
           />
         </View>
         {!isLandscape && annotationOptions && (
-          <View style={[styles.row, styles.options]}>{annotationOptions}</View>
+          <View style={[styles.row, styles.options, { borderColor: colors.border }]}>
+            {annotationOptions}
+          </View>
         )}
         {!isSearching && (
           <ViewerToolbar
@@ -125,6 +129,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   options: {
     justifyContent: 'space-between',
+    borderTopWidth: 1,
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
   },

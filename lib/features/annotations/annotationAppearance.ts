@@ -23,7 +23,7 @@ export const NOTE_GLYPH_RECTS: readonly PageRect[] = [
   { x: 0.28, y: 0.62, w: 0.28, h: 0.08 },
 ];
 export const NOTE_GLYPH_COLOR = '#1E293B';
-const NOTE_DIAMETER = 0.05;
+const NOTE_DIAMETER = 0.042;
 
 export type MarkGeometry = Pick<Annotation, 'type' | 'rect' | 'lineRects'>;
 
