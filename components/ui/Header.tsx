@@ -38,6 +38,7 @@ export function Header({
   const insets = useSafeAreaInsets();
   return (
     <View
+      testID="header"
       style={[
         styles.header,
         { paddingTop: insets.top, backgroundColor: colors.background, borderColor: colors.border },
