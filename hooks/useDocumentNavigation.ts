@@ -14,9 +14,17 @@ export type ToolId =
   | 'pages'
   | 'compress';
 
+interface ViewerParams {
+  /** A page index. */
+  page?: number;
+  query?: string;
+}
+
 interface DocumentNavigation {
-  /** Closes every other document first, so that back returns to the library. `page` is an index. */
-  openDocument(id: string, params?: { page?: number; query?: string }): void;
+  /** Closes every other document first, so that back returns to the library. */
+  openDocument(id: string, params?: ViewerParams): void;
+  /** Opens the document above the current screen, which keeps its unsaved work. */
+  pushDocument(id: string): void;
   openTool(id: string, toolId: ToolId, params?: Record<string, string>): void;
   /** Returns to the drawer screen that the user came from. */
   returnToLibrary(): void;
@@ -29,11 +37,19 @@ export function useDocumentNavigation(): DocumentNavigation {
     function returnToLibrary(): void {
       navigationRef.dispatch(StackActions.popTo('(drawer)'));
     }
+
+    // `router.push` would stay in an open document's stack: it does not compare a nested `[id]`.
+    function pushDocument(id: string, { page, query }: ViewerParams = {}): void {
+      const params = { id, page: page?.toString(), query };
+      navigationRef.dispatch(StackActions.push('document/[id]', { id, screen: 'index', params }));
+    }
+
     return {
       returnToLibrary,
+      pushDocument,
       openDocument(id, params) {
         returnToLibrary();
-        router.navigate({ pathname: '/document/[id]', params: { ...params, id } });
+        pushDocument(id, params);
       },
       openTool(id, toolId, params) {
         router.navigate({ pathname: `/document/[id]/${toolId}`, params: { ...params, id } });

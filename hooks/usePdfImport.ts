@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 
 import type { JobContext } from '@/lib/documents/context';
@@ -10,6 +9,7 @@ import { offerImportPassword } from '@/stores/importPassword';
 import { showErrorToast, showToast } from '@/stores/toast';
 
 import { playErrorHaptic, playSuccessHaptic } from './haptics';
+import { useDocumentNavigation } from './useDocumentNavigation';
 import { useJob, type Job } from './useJob';
 import { useServices } from './useServices';
 import { useSystemActivity } from './useSystemActivity';
@@ -39,6 +39,7 @@ export interface PdfImport {
 /** Imports PDFs one after another. A single one opens in the Viewer. */
 export function usePdfImport(): PdfImport {
   const { filePicker } = useServices();
+  const { pushDocument } = useDocumentNavigation();
   const job = useJob();
   const launchActivity = useSystemActivity();
   const [passwordRequest, setPasswordRequest] = useState<PasswordRequest | null>(null);
@@ -93,8 +94,7 @@ export function usePdfImport(): PdfImport {
         const [document] = documents;
         if (!document) return;
         playSuccessHaptic();
-        // A push keeps unsaved work on the screen that an incoming file interrupts.
-        if (files.length === 1) router.push(`/document/${document.id}`);
+        if (files.length === 1) pushDocument(document.id);
         else showToast(`${formatCount(documents.length, 'document')} added to your library`);
       },
     });

@@ -27,6 +27,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): 
 
   return (
     <ScrollView
+      testID="drawer-menu"
       aria-hidden={!isOpen}
       contentContainerStyle={[
         styles.content,

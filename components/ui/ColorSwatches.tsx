@@ -24,26 +24,21 @@ export function ColorSwatches<Color extends string>({
   const { colors } = useTheme();
   return (
     <Row gap={0} role="radiogroup" aria-label={label}>
-      {options.map((option) => (
+      {options.map(({ value: color, label: colorName }) => (
         <Touchable
-          key={option.value}
+          key={color}
           role="radio"
-          aria-label={option.label}
-          aria-checked={option.value === value}
+          aria-label={colorName}
+          aria-checked={color === value}
           onPress={() => {
             playSelectionHaptic();
-            onChange(option.value);
+            onChange(color);
           }}
           style={styles.target}
         >
-          <View
-            style={[styles.ring, option.value === value && { borderColor: colors.primaryText }]}
-          >
+          <View style={[styles.ring, color === value && { borderColor: colors.primaryText }]}>
             <View
-              style={[
-                styles.swatch,
-                { backgroundColor: option.value, borderColor: colors.outline },
-              ]}
+              style={[styles.swatch, { backgroundColor: color, borderColor: colors.outline }]}
             />
           </View>
         </Touchable>

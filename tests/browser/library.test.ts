@@ -1,5 +1,10 @@
 import { expect, test } from '@/tests/support/browser/fixtures';
-import { chooseRowMenuItem, createPdfFile, getButton } from '@/tests/support/browser/libraryPage';
+import {
+  chooseRowMenuItem,
+  createPdfFile,
+  getButton,
+  openDrawerScreen,
+} from '@/tests/support/browser/libraryPage';
 import { createTextPdf } from '@/tests/support/pdfFixtures';
 
 async function createDocuments(...titles) {
@@ -64,10 +69,10 @@ test('a PDF from another app opens over the document being read', async ({ app, 
   await expect(page.getByRole('heading', { name: 'Lease' })).toBeVisible();
 });
 
-test('a long press renames a document', async ({ app, page, touch }) => {
+test('a long press renames a document', async ({ app, page }) => {
   await app.open({ documents: await createDocuments('Lease') });
 
-  await touch.longPress(getButton(page, 'Lease'));
+  await getButton(page, 'Lease').click({ delay: 1200 });
   await getButton(page, 'Rename').tap();
   await page.getByRole('textbox', { name: 'Title', exact: true }).fill('Flat 2');
   await getButton(page, 'Save').tap();
@@ -84,4 +89,14 @@ test('several selected documents are deleted after one confirmation', async ({ a
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).tap();
 
   await expect(page.getByTestId('document-row')).toHaveText([/Receipt/]);
+});
+
+test('Favourites lists only the starred documents', async ({ app, page }) => {
+  await app.open({ documents: await createDocuments('Lease', 'Receipt') });
+  await chooseRowMenuItem(page, 'Lease', 'Add to favourites');
+
+  await openDrawerScreen(page, 'Favourites');
+
+  await expect(getButton(page, 'Receipt')).toBeHidden();
+  await expect(getButton(page, 'Lease')).toBeVisible();
 });
