@@ -24,7 +24,7 @@ export function invertMatrix([a, b, c, d, e, f]: Matrix): Matrix {
   return adjugate.map((value) => value / determinant) as Matrix;
 }
 
-function transformPoint([a, b, c, d, e, f]: Matrix, x: number, y: number): [number, number] {
+export function transformPoint([a, b, c, d, e, f]: Matrix, x: number, y: number): [number, number] {
   return [a * x + c * y + e, b * x + d * y + f];
 }
 
