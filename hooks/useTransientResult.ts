@@ -8,6 +8,9 @@ export interface TransientResult<Value> {
   isCurrent: boolean;
 }
 
+/** Drawing blocks the JavaScript thread, so it waits for a pause in typing. */
+const DEBOUNCE_DELAY_MS = 120;
+
 interface Outcome<Value> {
   compute?: () => Promise<Value>;
   value?: Value;
@@ -23,13 +26,13 @@ export function useTransientResult<Value>(compute: () => Promise<Value>): Transi
 
   useEffect(() => {
     let isSuperseded = false;
-    // The timer lets a keystroke render first, and skips the work when the next one is queued.
+
     const timer = setTimeout(() => {
       compute().then(
         (value) => !isSuperseded && setOutcome({ compute, value }),
         (error: unknown) => !isSuperseded && setOutcome({ compute, error }),
       );
-    }, 0);
+    }, DEBOUNCE_DELAY_MS);
     return () => {
       isSuperseded = true;
       clearTimeout(timer);

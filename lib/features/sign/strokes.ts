@@ -9,7 +9,7 @@ export type Stroke = StrokePoint[];
 /** A cubic Bezier curve from the end of the previous one. */
 type Curve = [x1: number, y1: number, x2: number, y2: number, endX: number, endY: number];
 
-export interface SmoothStroke {
+interface SmoothStroke {
   start: StrokePoint;
   curves: Curve[];
 }
@@ -57,7 +57,7 @@ export function formatStrokePath(strokes: Stroke[]): string {
     .join('');
 }
 
-export interface StrokeBounds {
+interface StrokeBounds {
   left: number;
   top: number;
   width: number;
