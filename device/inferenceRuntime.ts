@@ -45,7 +45,10 @@ function mapValues<Input, Output>(
 async function createSession(modelName: ModelName): Promise<InferenceSession> {
   installBindings();
   const runtime = await import('onnxruntime-react-native');
-  const session = await runtime.InferenceSession.create(await getModelPath(modelName));
+  const session = await runtime.InferenceSession.create(await getModelPath(modelName), {
+    // Input sizes vary, and a memory pattern would reserve another block for each size.
+    enableMemPattern: false,
+  });
   return {
     async run(inputs) {
       const outputs = await session.run(

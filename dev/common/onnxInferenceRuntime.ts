@@ -45,7 +45,11 @@ export function createOnnxInferenceRuntime(host: OnnxHost): InferenceRuntime {
       try {
         const runtime = await host.loadRuntime();
         const model = await host.loadModel(modelName);
-        const session = await runtime.InferenceSession.create(model, host.sessionOptions);
+        const session = await runtime.InferenceSession.create(model, {
+          // As on the phone.
+          enableMemPattern: false,
+          ...host.sessionOptions,
+        });
         return wrapSession(runtime, session);
       } catch (cause) {
         throw new AppError('OcrUnavailable', `Cannot load model ${modelName}`, { cause });
