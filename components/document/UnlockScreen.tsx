@@ -19,6 +19,7 @@ export function UnlockScreen({ document }: { document: Document }): ReactNode {
 
   return (
     <ToolFrame title={document.title} subtitle={getDocumentSubtitle(document)}>
+      <View style={styles.spacer} />
       <View style={styles.content}>
         <StateView
           icon="lock-outline"
@@ -57,7 +58,8 @@ export function UnlockScreen({ document }: { document: Document }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // At the top and not centred, so that the keyboard covers neither the field nor its button.
-  content: { margin: -SPACING.lg },
+  // Near the top and not centred, so that the keyboard covers neither the field nor its button.
+  spacer: { flexGrow: 1, maxHeight: SPACING.xxl },
+  content: { margin: -SPACING.lg, marginTop: -SPACING.xxl },
   openButton: { paddingTop: SPACING.sm },
 });

@@ -6,11 +6,17 @@ import { TextField } from '@/components/ui/TextField';
 
 interface PageJumpFormProps {
   pageCount: number;
+  submitLabel?: string;
   onJump: (pageIndex: number) => void;
   onClose: () => void;
 }
 
-function PageJumpForm({ pageCount, onJump, onClose }: PageJumpFormProps): ReactNode {
+function PageJumpForm({
+  pageCount,
+  submitLabel = 'Go',
+  onJump,
+  onClose,
+}: PageJumpFormProps): ReactNode {
   const [text, setText] = useState('');
   const [isInvalid, setIsInvalid] = useState(false);
 
@@ -40,17 +46,18 @@ function PageJumpForm({ pageCount, onJump, onClose }: PageJumpFormProps): ReactN
         submitBehavior="submit"
         onSubmitEditing={submitPageNumber}
       />
-      <Button label="Go" onPress={submitPageNumber} />
+      <Button label={submitLabel} onPress={submitPageNumber} />
     </>
   );
 }
 
 export function PageJumpSheet({
   isVisible,
+  title = 'Go to page',
   ...formProps
-}: PageJumpFormProps & { isVisible: boolean }): ReactNode {
+}: PageJumpFormProps & { isVisible: boolean; title?: string }): ReactNode {
   return (
-    <Sheet isVisible={isVisible} onClose={formProps.onClose} title="Go to page">
+    <Sheet isVisible={isVisible} onClose={formProps.onClose} title={title}>
       <PageJumpForm {...formProps} />
     </Sheet>
   );

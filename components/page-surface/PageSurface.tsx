@@ -28,10 +28,9 @@ import { useSurfaceGesture } from './useSurfaceGesture';
 
 interface PageSurfaceProps {
   ref?: Ref<PageSurfaceHandle>;
-  /** Read on mount, as are `initialPageIndex` and `hasPageControls`. */
+  /** Read on mount, as is `initialPageIndex`. */
   mode?: SurfaceMode;
   initialPageIndex?: number;
-  hasPageControls?: boolean;
   /** While it is set, one finger draws and two fingers scroll. */
   drawing?: DrawingMode;
   /** Returns absolutely positioned plain views. A page-sized canvas would take 105 MB at 400%. */
@@ -48,7 +47,6 @@ export function PageSurface({
   ref,
   mode = 'continuous',
   initialPageIndex = 0,
-  hasPageControls = true,
   drawing,
   renderOverlay,
   onPageChange,
@@ -58,7 +56,7 @@ export function PageSurface({
   const { pageCount } = useOpenDocument();
   const renderer = usePageRenderer();
   const windowSize = useWindowDimensions();
-  const bottomInsetDp = hasPageControls ? PAGE_CONTROLS_HEIGHT : 0;
+  const bottomInsetDp = PAGE_CONTROLS_HEIGHT;
 
   // The window's width is nearly always the surface's, so the first render starts before layout.
   const [store] = useState(() =>
@@ -134,16 +132,14 @@ export function PageSurface({
         </View>
       </GestureDetector>
       {mode === 'continuous' && <ScrollIndicator viewport={viewport} bounds={bounds} />}
-      {hasPageControls && (
-        <PageControls
-          mode={mode}
-          pageIndex={currentPageIndex}
-          pageCount={pageCount}
-          zoom={settledView.zoom}
-          onJump={commands.jumpToPage}
-          onFit={() => commands.zoomTo(1)}
-        />
-      )}
+      <PageControls
+        mode={mode}
+        pageIndex={currentPageIndex}
+        pageCount={pageCount}
+        zoom={settledView.zoom}
+        onJump={commands.jumpToPage}
+        onFit={() => commands.zoomTo(1)}
+      />
     </View>
   );
 }

@@ -4,13 +4,19 @@ import {
   type PinchGesture,
   type TapGesture,
 } from 'react-native-gesture-handler';
-import { cancelAnimation, ReduceMotion, withDecay } from 'react-native-reanimated';
+import {
+  cancelAnimation,
+  ReduceMotion,
+  type SharedValue,
+  withDecay,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import {
   getDoubleTapZoom,
   getScrollRanges,
   panViewport,
+  type SurfacePoint,
   type ViewportBounds,
   zoomViewport,
 } from '@/lib/features/viewer/viewport';
@@ -34,6 +40,7 @@ interface ViewportGestures {
 /** The gestures that move the viewport. They run on the UI thread, apart from `onMoveStart`. */
 export function createViewportGestures(
   viewport: AnimatedViewport,
+  focalPoint: SharedValue<SurfacePoint>,
   bounds: ViewportBounds,
   scrollPointerCount: number,
   onMoveStart: () => void,
@@ -69,13 +76,17 @@ export function createViewportGestures(
 
   const pinch = Gesture.Pinch()
     .onStart(() => scheduleOnRN(onMoveStart))
-    .onChange(({ scaleChange, focalX, focalY }) => {
+    // The event's own focal point is relative to the view on Android, and to the window in a browser.
+    .onTouchesMove(({ allTouches: [first, second] }) => {
+      if (!first || !second) return;
+      focalPoint.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+    })
+    .onChange(({ scaleChange, numberOfPointers }) => {
+      // Android also reports a tap followed by a one-finger drag as a pinch.
+      if (numberOfPointers < 2) return;
       const current = readViewport(viewport);
-      const focalPoint = { x: focalX, y: focalY };
-      writeViewport(
-        viewport,
-        zoomViewport(current, scaleChange / current.span, focalPoint, bounds),
-      );
+      const zoom = scaleChange / current.span;
+      writeViewport(viewport, zoomViewport(current, zoom, focalPoint.get(), bounds));
     });
 
   const doubleTap = Gesture.Tap()

@@ -59,3 +59,14 @@ test('single mode lays out only the page that was jumped to', () => {
 
   expect(getState().layout).toMatchObject([{ pageIndex: 4 }]);
 });
+
+test('a fling that ends past the first page returns to it', () => {
+  const { getState } = createStore();
+  const expectedViewport = getState().viewport;
+  getState().clearJumpTarget();
+  getState().trackViewport({ ...expectedViewport, top: -500 });
+
+  getState().settleViewport();
+
+  expect(getState().viewport).toEqual(expectedViewport);
+});

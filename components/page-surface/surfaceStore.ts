@@ -108,18 +108,23 @@ export function createSurfaceStore(options: SurfaceOptions): SurfaceStore {
   }
 
   return createStore<SurfaceState>((set, get) => {
+    function enforceBounds(): void {
+      const { viewport, bounds } = get();
+      const clamped = clampViewport(viewport, bounds);
+      // Requesting a position ends a fling, so request one only when the old one is out of bounds.
+      if (clamped.left === viewport.left && clamped.top === viewport.top) return;
+      set({ viewport: clamped, requestedViewport: clamped });
+    }
+
     function updateLayout(size: SurfaceSize): void {
       const { layout, currentPageIndex, jumpTarget, viewport } = get();
       const anchor = getPageRow(layout, currentPageIndex);
       if (jumpTarget)
         return set(createJumpData(jumpTarget, { bounds: size, viewport }, anchor.top));
 
-      const next = layOutPages(size, anchor);
-      const clamped = clampViewport(viewport, next.bounds);
-      // Requesting a position ends a fling, so request one only when the old one is out of bounds.
-      const isOutOfBounds = clamped.left !== viewport.left || clamped.top !== viewport.top;
-      set(isOutOfBounds ? { ...next, requestedViewport: clamped } : next);
-      get().trackViewport(clamped);
+      set(layOutPages(size, anchor));
+      enforceBounds();
+      get().trackViewport(get().viewport);
     }
 
     return {
@@ -160,6 +165,8 @@ export function createSurfaceStore(options: SurfaceOptions): SurfaceStore {
       },
 
       settleViewport() {
+        // A fling keeps the limits that it started with, although measured pages may change them.
+        enforceBounds();
         const { viewport, bounds } = get();
         set({ settledView: { area: getVisibleArea(viewport, bounds), zoom: 1 / viewport.span } });
       },

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { type LocatedPoint, locatePoint } from '@/lib/features/viewer/locatePoint';
@@ -38,12 +39,14 @@ export function useSurfaceGesture(
 ): { gesture: ComposedGesture; draft: PageDrag | null } {
   const bounds = useStore(store, (state) => state.bounds);
   const [{ beginDrag, getDrag }] = useState(() => createDragTracker(store));
+  const focalPoint = useSharedValue<SurfacePoint>({ x: 0, y: 0 });
   const [draft, setDraft] = useState<PageDrag | null>(null);
 
   // Each frame of a drag renders the draft, and must not send the gestures to the UI thread again.
   const gesture = useMemo(() => {
     const { scroll, pinch, doubleTap } = createViewportGestures(
       viewport,
+      focalPoint,
       bounds,
       drawing ? 2 : 1,
       store.getState().clearJumpTarget,
@@ -51,7 +54,6 @@ export function useSurfaceGesture(
 
     const draw = Gesture.Pan()
       .runOnJS(true)
-      .withTestId('page-surface-draw')
       .enabled(drawing !== undefined)
       .maxPointers(1)
       .minDistance(TAP_SLOP_DP)
@@ -65,7 +67,6 @@ export function useSurfaceGesture(
 
     const tap = Gesture.Tap()
       .runOnJS(true)
-      .withTestId('page-surface-tap')
       .maxDistance(TAP_SLOP_DP)
       .onStart((event) => {
         const { row, point, isInsidePage } = locatePoint(store.getState(), event);
@@ -76,7 +77,7 @@ export function useSurfaceGesture(
       Gesture.Simultaneous(scroll, pinch, draw),
       Gesture.Exclusive(doubleTap, tap),
     );
-  }, [store, viewport, bounds, drawing, onTap, beginDrag, getDrag]);
+  }, [store, viewport, focalPoint, bounds, drawing, onTap, beginDrag, getDrag]);
 
   return { gesture, draft };
 }

@@ -35,7 +35,7 @@ function OcrHint({ documentId }: { documentId: string }): ReactNode {
     <Row style={[styles.hint, { backgroundColor: teal.tint }]}>
       <Icon name="text-recognition" size={20} color={teal.icon} />
       <Text variant="caption" style={styles.fill}>
-        {"This document isn't searchable yet."}
+        {"This document isn't searchable"}
       </Text>
       <Button label="Run OCR" variant="text" onPress={() => openTool(documentId, 'ocr')} />
     </Row>
