@@ -20,19 +20,19 @@ export function OcrOverview({ document }: { document: Document }): ReactNode {
           icon="text-search"
           tone="teal"
           title="Text you can search and copy"
-          subtitle="Saved in a new copy that looks the same."
+          subtitle="In a copy that looks the same."
         />
         <ListRow
           icon="alphabet-latin"
           tone="teal"
           title="Printed Latin-script languages"
-          subtitle="Other scripts and unclear pages stay as images."
+          subtitle="Other pages stay as images."
         />
         <ListRow
           icon="cellphone-lock"
           tone="teal"
           title="Read on your phone"
-          subtitle="Nothing is uploaded, and it works offline."
+          subtitle="Nothing is uploaded."
         />
       </RowGroup>
     </>
