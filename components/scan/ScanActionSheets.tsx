@@ -1,14 +1,37 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { JobSheet } from '@/components/job/JobSheet';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconTile } from '@/components/ui/IconTile';
+import type { Job } from '@/hooks/useJob';
 import type { ScanActions } from '@/hooks/useScanActions';
 
+/** Cancelling deletes pages that may exist nowhere else, so it asks first. */
+function PreparationSheet({ job }: { job: Job }): ReactNode {
+  const [isConfirming, setIsConfirming] = useState(false);
+  if (!isConfirming) {
+    const guardedJob = { ...job, cancel: () => setIsConfirming(true) };
+    return <JobSheet job={guardedJob} title="Preparing pages" icon="line-scan" tone="blue" />;
+  }
+  return (
+    <ConfirmSheet
+      isVisible
+      isDestructive
+      title="Discard the new pages?"
+      message="They are still being prepared, and won't be added."
+      cancelLabel="Keep going"
+      confirmLabel="Discard"
+      onClose={() => setIsConfirming(false)}
+      onConfirm={job.cancel}
+    />
+  );
+}
+
 export function ScanActionSheets({ actions }: { actions: ScanActions }): ReactNode {
+  const { job } = actions;
   return (
     <>
-      <JobSheet job={actions.job} title="Preparing pages" icon="line-scan" tone="blue" />
+      <PreparationSheet key={String(job.isRunning)} job={job} />
       <ConfirmSheet
         isVisible={actions.isScannerUnavailable}
         title="The scanner isn't available"
@@ -17,10 +40,7 @@ export function ScanActionSheets({ actions }: { actions: ScanActions }): ReactNo
         cancelLabel="Close"
         confirmLabel="Import image"
         onClose={actions.dismissScannerUnavailable}
-        onConfirm={() => {
-          actions.dismissScannerUnavailable();
-          actions.importImages();
-        }}
+        onConfirm={actions.importInsteadOfScanning}
       />
     </>
   );

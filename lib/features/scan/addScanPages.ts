@@ -2,13 +2,19 @@ import { assertFreeStorage } from '@/lib/documents/assertFreeStorage';
 import type { JobContext } from '@/lib/documents/context';
 import { withTemporaryDirectory } from '@/lib/documents/temporaryFiles';
 import { copyExternalFile } from '@/lib/features/import/copyExternalFile';
-import { AppError, hasErrorCode } from '@/lib/model/errors';
+import { hasErrorCode } from '@/lib/model/errors';
 import { startPage } from '@/lib/model/job';
 import { MAX_SCAN_PAGE_COUNT } from '@/lib/model/limits';
 import type { ExternalFile } from '@/lib/services/fileStore';
 
 import { normalizeImage } from './normalizeImage';
-import { deleteScanPages, getScanDirectory, type ScanPage } from './scanPage';
+import {
+  createPageCapError,
+  deleteScanPages,
+  getPageImagePath,
+  getScanDirectory,
+  type ScanPage,
+} from './scanPage';
 
 export interface AddedScanPages {
   pages: ScanPage[];
@@ -30,7 +36,7 @@ function createScanPage({ services }: JobContext, fetchImage: FetchImage): Promi
 
     // The timestamp makes the names sort in the order of scanning.
     const id = `${Date.now()}-${services.createUuid()}`;
-    const imagePath = `${getScanDirectory(services)}/${id}.jpg`;
+    const imagePath = getPageImagePath(services, id);
     fileStore.createDirectory(getScanDirectory(services));
     await fileStore.moveFile(normalizedPath, imagePath);
     return { id, imagePath, width: widthPx, height: heightPx, rotation: 0 };
@@ -47,11 +53,7 @@ async function createScanPages(
   const pages: ScanPage[] = [];
   let failure: unknown = null;
   if (acceptedImages.length < images.length) {
-    const pageCount = currentPageCount + images.length;
-    failure = new AppError(
-      'TooManyScanPages',
-      `pageCount ${pageCount} is above ${MAX_SCAN_PAGE_COUNT}`,
-    );
+    failure = createPageCapError(currentPageCount + images.length);
   }
   for (const [index, fetchImage] of acceptedImages.entries()) {
     try {

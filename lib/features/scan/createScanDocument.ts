@@ -6,20 +6,16 @@ import { storeDocument } from '@/lib/documents/storeDocument';
 import { withTemporaryDirectory } from '@/lib/documents/temporaryFiles';
 import { writeEditedCopy, type EditPdf, type EditResult } from '@/lib/documents/writeEditedCopy';
 import type { Document } from '@/lib/model/document';
-import { AppError, hasErrorCode } from '@/lib/model/errors';
+import { hasErrorCode } from '@/lib/model/errors';
 import { MAX_SCAN_PAGE_COUNT } from '@/lib/model/limits';
 import type { PageOcrResult } from '@/lib/model/ocrResult';
 import { addTextLayers } from '@/lib/ocr/addTextLayers';
 
-import { deleteScanPages, type ScanPage } from './scanPage';
+import { createPageCapError, deleteScanPages, type ScanPage } from './scanPage';
+import type { ScanSession } from './scanSession';
 import { writeScanPdf } from './writeScanPdf';
 
-export interface ScanRequest {
-  pages: ScanPage[];
-  title: string;
-  ocrRequested: boolean;
-  operation: 'scan' | 'import_image';
-}
+export type ScanRequest = Omit<ScanSession, 'removedPages'>;
 
 export interface CreatedScan {
   document: Document;
@@ -30,12 +26,7 @@ export interface CreatedScan {
 
 function checkPages({ services: { fileStore } }: JobContext, pages: ScanPage[]): void {
   if (pages.length === 0) throw new RangeError('pages is empty');
-  if (pages.length > MAX_SCAN_PAGE_COUNT) {
-    throw new AppError(
-      'TooManyScanPages',
-      `pageCount ${pages.length} is above ${MAX_SCAN_PAGE_COUNT}`,
-    );
-  }
+  if (pages.length > MAX_SCAN_PAGE_COUNT) throw createPageCapError(pages.length);
   const sizeBytes = pages.reduce((sum, page) => sum + fileStore.getFileSize(page.imagePath), 0);
   assertFreeStorage(fileStore, sizeBytes);
 }

@@ -1,4 +1,6 @@
+import { AppError } from '@/lib/model/errors';
 import type { Rotation } from '@/lib/model/geometry';
+import { MAX_SCAN_PAGE_COUNT } from '@/lib/model/limits';
 import type { Services } from '@/lib/services/services';
 
 export interface ScanPage {
@@ -16,6 +18,14 @@ export function getScanDirectory({ fileStore }: Services): string {
   return `${fileStore.libraryDirectory}/scan-pages`;
 }
 
+export function getPageImagePath(services: Services, pageId: string): string {
+  return `${getScanDirectory(services)}/${pageId}.jpg`;
+}
+
 export function deleteScanPages({ fileStore }: Services, pages: ScanPage[]): void {
   for (const page of pages) fileStore.deletePath(page.imagePath);
+}
+
+export function createPageCapError(pageCount: number): AppError {
+  return new AppError('TooManyScanPages', `pageCount ${pageCount} is above ${MAX_SCAN_PAGE_COUNT}`);
 }
