@@ -8,12 +8,15 @@ import type { Services } from '@/lib/services/services';
 import { ServicesContext } from './contexts';
 import { SettingsProvider } from './SettingsProvider';
 
-/** Every query reads local storage that only this app changes, so none expires or needs a network. */
+/**
+ * Every query reads local storage that only this app changes, so none expires or needs a network.
+ * A result leaves memory with its screen, because it may hold a deleted or protected document's text.
+ */
 function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', retry: false, staleTime: Infinity },
-      mutations: { networkMode: 'always' },
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
 }

@@ -39,8 +39,6 @@ export function useDocumentList(typedQuery: string, filter: DocumentFilter): Doc
     getNextPageParam: (batch, batches) =>
       batch.results.length === BATCH_SIZE ? batches.length * BATCH_SIZE : undefined,
     placeholderData: keepPreviousData,
-    // A cached search would show a deleted document's text again.
-    gcTime: 0,
   });
 
   return {

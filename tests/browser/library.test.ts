@@ -69,10 +69,10 @@ test('a PDF from another app opens over the document being read', async ({ app, 
   await expect(page.getByRole('heading', { name: 'Lease' })).toBeVisible();
 });
 
-test('a long press renames a document', async ({ app, page }) => {
+test('a long press renames a document', async ({ app, page, touch }) => {
   await app.open({ documents: await createDocuments('Lease') });
 
-  await getButton(page, 'Lease').click({ delay: 1200 });
+  await touch.longPress(getButton(page, 'Lease'));
   await getButton(page, 'Rename').tap();
   await page.getByRole('textbox', { name: 'Title', exact: true }).fill('Flat 2');
   await getButton(page, 'Save').tap();

@@ -4,6 +4,7 @@ import type { CDPSession, Locator } from '@playwright/test';
 
 const MOVE_COUNT = 12;
 const HOLD_DURATION_MS = 600;
+const LONG_PRESS_DURATION_MS = 1000;
 /** Longer than the window over which gesture-handler and Chromium measure a fling's velocity. */
 const REST_DURATION_MS = 120;
 
@@ -55,7 +56,10 @@ export class Touch {
   }
 
   async longPress(target: Target) {
-    await this.moveFingers([[await resolveTarget(target)]], { holdMs: HOLD_DURATION_MS });
+    await this.dispatch('touchStart', [await resolveTarget(target)]);
+    await sleep(LONG_PRESS_DURATION_MS);
+    // After a touchEnd Chromium sends a click, which would land on what the press opened.
+    await this.dispatch('touchCancel', []);
   }
 
   async doubleTap(target: Target) {
@@ -101,7 +105,7 @@ export class Touch {
     await this.dispatch('touchEnd', []);
   }
 
-  private dispatch(type: 'touchStart' | 'touchMove' | 'touchEnd', points: Point[]) {
+  private dispatch(type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel', points: Point[]) {
     const touchPoints = points.map((point, id) => ({ ...point, id }));
     return this.session.send('Input.dispatchTouchEvent', { type, touchPoints });
   }
