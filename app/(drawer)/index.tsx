@@ -7,6 +7,7 @@ import { DocumentBrowser } from '@/components/library/DocumentBrowser';
 import { LibraryActions } from '@/components/library/LibraryActions';
 import { PageStackIllustration } from '@/components/library/PageStackIllustration';
 import { ScanActionSheets } from '@/components/scan/ScanActionSheets';
+import { UnfinishedScanCard } from '@/components/scan/UnfinishedScanCard';
 import { ThemeToggle } from '@/components/settings/ThemeToggle';
 import { AppLogo } from '@/components/ui/AppLogo';
 import { StateView } from '@/components/ui/StateView';
@@ -23,11 +24,14 @@ export default function LibraryScreen(): ReactNode {
           <DrawerHeader title="Sheaf" leading={<AppLogo size={30} />} actions={<ThemeToggle />} />
         }
         actions={
-          <LibraryActions
-            onScan={scanActions.scanPages}
-            onImportPdf={pdfImport.pickPdf}
-            onImportImage={scanActions.importImages}
-          />
+          <>
+            <LibraryActions
+              onScan={scanActions.scanPages}
+              onImportPdf={pdfImport.pickPdf}
+              onImportImage={scanActions.importImages}
+            />
+            <UnfinishedScanCard />
+          </>
         }
         emptyState={
           <StateView

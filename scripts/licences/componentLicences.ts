@@ -7,12 +7,19 @@ const FONT_PACKAGE_BY_NAME = {
   'Great Vibes': 'great-vibes',
 };
 
+function appendApacheText(notice: string): string {
+  return `${notice}\n\n${readLicenceText('assets/ocr/LICENSE')}`;
+}
+
 function createApacheLicence(name: string, notice: string): Licence {
-  return {
-    name,
-    type: 'Apache-2.0',
-    text: `${notice}\n\n${readLicenceText('assets/ocr/LICENSE')}`,
-  };
+  return { name, type: 'Apache-2.0', text: appendApacheText(notice) };
+}
+
+/** PDFium's file appends the Apache licence without paragraph breaks, so another copy replaces it. */
+function readPdfiumText(): string {
+  const text = readLicenceText('node_modules/@embedpdf/pdfium/LICENSE.pdfium');
+  const bsdText = text.slice(0, text.indexOf(' Apache License')).replaceAll(' * ', '\n\n* ');
+  return appendApacheText(bsdText);
 }
 
 /** The native libraries, models and fonts, whose licence is not that of an npm package. */
@@ -21,7 +28,7 @@ export function listComponentLicences(): { title: string; licences: Licence[] }[
     {
       name: 'PDFium',
       type: 'BSD-3-Clause AND Apache-2.0',
-      text: readLicenceText('node_modules/@embedpdf/pdfium/LICENSE.pdfium'),
+      text: readPdfiumText(),
     },
     createApacheLicence('PdfiumAndroidKt', 'https://github.com/johngray1965/PdfiumAndroidKt'),
     createApacheLicence(

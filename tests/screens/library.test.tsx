@@ -2,6 +2,7 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 import { basename } from 'node:path';
 import { FlatList } from 'react-native';
 
+import { createSolidImage } from '@/tests/support/imageFixtures';
 import { createTextPdf } from '@/tests/support/pdfFixtures';
 import { pressSystemBack, renderApp } from '@/tests/support/renderApp';
 import { createTestContext, importTextPdf } from '@/tests/support/testLibrary';
@@ -315,6 +316,16 @@ describe('import', () => {
 
     expect(await screen.findByText('Damaged.pdf')).toBeOnTheScreen();
     expect(await listTitles()).toEqual(['Last', 'First']);
+  });
+
+  test('an incoming image opens Scan Review', async () => {
+    const bytes = await createSolidImage({ widthPx: 60, heightPx: 80 });
+    const file = createExternalFile(context.services, bytes, 'Photo.jpg');
+    await renderApp(context);
+
+    context.services.incomingFiles.sendFiles([{ ...file, mimeType: 'image/jpeg' }]);
+
+    expect(await screen.findByRole('heading', { name: 'Review scan' })).toBeOnTheScreen();
   });
 
   test('an intent that arrives during an import waits for its turn', async () => {
