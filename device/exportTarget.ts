@@ -2,14 +2,12 @@ import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { copyFile, createDocument, unlink } from 'react-native-saf-x';
 
+import { MAX_SHARED_FILE_COUNT } from '@/lib/services/exportLimits';
 import type { ExportMimeType, ExportTarget, SaveOutcome } from '@/lib/services/exportTarget';
 import { nativeFileExchange } from '@/modules/pdf-engine/nativeFileExchange';
 
 import { convertPathToUri } from './fileUri';
 import { getNativeErrorCode, throwNativeError } from './nativeErrors';
-
-/** An intent and its URIs must fit Android's 1 MB transaction buffer. */
-const MAX_SHARED_FILE_COUNT = 500;
 
 async function saveFile(path: string, mimeType: ExportMimeType): Promise<SaveOutcome> {
   const initialName = path.slice(path.lastIndexOf('/') + 1);
