@@ -74,7 +74,7 @@ export function PageCard(props: PageCardProps): ReactNode {
           <View style={[styles.image, { transform: [{ rotate: `${rotation}deg` }] }]}>
             {props.renderImage(imageBox)}
           </View>
-          <View style={styles.banner}>{props.banner}</View>
+          <View style={[styles.banner, { backgroundColor: colors.surface }]}>{props.banner}</View>
           <View style={[styles.number, { backgroundColor: colors.overlay }]}>
             <Text variant="badge" color="onOverlay">
               {pageNumber}
@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
     marginHorizontal: SPACING.sm,
   },
   image: { pointerEvents: 'none' },
-  banner: { position: 'absolute', top: SPACING.sm },
+  banner: { position: 'absolute', top: SPACING.sm, maxWidth: '94%', borderRadius: RADIUS.pill },
   number: {
     position: 'absolute',
     bottom: SPACING.sm,

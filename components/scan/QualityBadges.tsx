@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
-import { RADIUS } from '@/context/theme';
 import type { PageQuality } from '@/hooks/usePageQualities';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -31,14 +30,6 @@ export function QualityBadge({ quality }: QualityProps): ReactNode {
 
 /** Lies over a low-quality page, whose menu replaces it. */
 export function QualityProblemBadge({ quality }: QualityProps): ReactNode {
-  const { colors } = useTheme();
   const problem = findQualityProblem(quality);
-  if (!problem) return null;
-  return (
-    <View style={[styles.backing, { backgroundColor: colors.surface }]}>
-      <Badge label={`${problem.label} · Replace`} tone="amber" />
-    </View>
-  );
+  return problem && <Badge label={`${problem.label} · Replace`} tone="amber" />;
 }
-
-const styles = StyleSheet.create({ backing: { borderRadius: RADIUS.pill } });

@@ -1,0 +1,59 @@
+import { useState, type ReactNode } from 'react';
+
+import { DocumentPickerSheet } from '@/components/library/DocumentPickerSheet';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Footer } from '@/components/ui/Footer';
+import { Notice } from '@/components/ui/Notice';
+import { useOpenDocument } from '@/context/documentSession';
+import type { PageList } from '@/hooks/usePageList';
+
+interface PagesFooterProps {
+  list: PageList;
+  /** True while documents are being opened. */
+  isBusy: boolean;
+  onAppend(documentIds: string[]): void;
+  onSave(): void;
+}
+
+export function PagesFooter({ list, isBusy, onAppend, onSave }: PagesFooterProps): ReactNode {
+  const source = useOpenDocument();
+  const [isPicking, setIsPicking] = useState(false);
+  const sources = [...new Set([source, ...list.pages.map((page) => page.source)])];
+  const documents = sources.map(({ document }) => document);
+  const protectedDocument = documents.find(({ isEncrypted }) => isEncrypted);
+  return (
+    <Footer>
+      {protectedDocument && documents.length > 1 && (
+        <Notice>The copy will open with the password of {protectedDocument.title}.</Notice>
+      )}
+      <ButtonRow>
+        <Button
+          label="Add PDF"
+          icon="plus"
+          variant="secondary"
+          isDisabled={isBusy}
+          onPress={() => setIsPicking(true)}
+        />
+        <Button
+          label="Save copy"
+          icon="check"
+          isDisabled={isBusy || !list.hasChanges || list.pages.length === 0}
+          onPress={onSave}
+        />
+      </ButtonRow>
+      <DocumentPickerSheet
+        isVisible={isPicking}
+        isMultiple
+        title="Add documents"
+        subtitle="Their pages go at the end"
+        excludedIds={documents.map(({ id }) => id)}
+        onClose={() => setIsPicking(false)}
+        onPick={(pickedDocuments) => {
+          setIsPicking(false);
+          onAppend(pickedDocuments.map(({ id }) => id));
+        }}
+      />
+    </Footer>
+  );
+}

@@ -1,0 +1,21 @@
+import { getButton } from '@/tests/support/browser/viewer';
+
+import { expect, test } from './fixtures';
+
+test('Compress', async ({ app, page, capture }) => {
+  await app.open({ samples: ['Renewal letter'], route: ([{ id }]) => `/document/${id}/compress` });
+  await expect(page.getByText(/^Already under 2 MB/)).toBeVisible();
+  await capture('compress-already-under');
+
+  await page.getByRole('radio', { name: 'Other' }).tap();
+  await page.getByLabel('Limit in MB').fill('0.01');
+  await capture('compress');
+
+  await getButton(page, 'Compress to 10 KB').tap();
+  await expect(page.getByText(/The smallest it can get/)).toBeVisible();
+  await capture('compress-unreachable');
+
+  await getButton(page, /^Compress to/).tap();
+  await expect(page.getByText(/^Now under/)).toBeVisible();
+  await capture('compress-done');
+});

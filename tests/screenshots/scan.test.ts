@@ -1,0 +1,58 @@
+import { getButton } from '@/tests/support/browser/viewer';
+
+import { expect, test } from './fixtures';
+
+test('Scan Review', async ({ app, page, capture }) => {
+  await app.open();
+  await app.setScanner({ pageCount: 4, kind: 'mixed' });
+  await getButton(page, 'Scan').tap();
+  await expect(getButton(page, 'Page 4 of 4. Good quality')).toBeVisible();
+  await capture('scan-review');
+
+  await getButton(page, /^Page 2 of 4/).tap();
+  await capture('scan-review-page-menu');
+  await app.pressSystemBack();
+
+  await getButton(page, 'Rotate page 1').tap();
+  await getButton(page, 'Delete page 4').tap();
+  await capture('scan-review-deleted');
+
+  await app.restart('/');
+  await expect(page.getByText('Unfinished scan')).toBeVisible();
+  await capture('scan-unfinished');
+
+  await getButton(page, 'Resume').tap();
+  await getButton(page, 'Create PDF').tap();
+  await expect(page.getByText('Skipped pages')).toBeVisible({ timeout: 60_000 });
+  await capture('scan-skipped-pages');
+});
+
+test('Scan Review, when it is left, fails or is emptied', async ({ app, page, capture }) => {
+  await app.open();
+  await app.setScanner({ pageCount: 1 });
+  await getButton(page, 'Scan').tap();
+  await getButton(page, 'Add pages').tap();
+  await capture('scan-review-add');
+  await app.pressSystemBack();
+
+  await getButton(page, 'Back').tap();
+  await capture('scan-review-discard');
+  await getButton(page, 'Keep editing').tap();
+
+  await app.setFreeBytes(1000);
+  await getButton(page, 'Create PDF').tap();
+  await expect(page.getByText('Not enough storage')).toBeVisible();
+  await capture('scan-review-failed');
+  await getButton(page, 'Close').tap();
+  await app.setFreeBytes(null);
+
+  await page.evaluate(() => {
+    window.previewControl.services.pdfEngine.open = () => new Promise(() => undefined);
+  });
+  await getButton(page, 'Create PDF').tap();
+  await capture('scan-review-creating');
+  await getButton(page, 'Cancel').tap();
+
+  await getButton(page, 'Delete page 1').tap();
+  await capture('scan-review-empty');
+});
