@@ -19,6 +19,8 @@ export function MovePagesSheet({
   return (
     <PageJumpSheet
       isVisible
+      title="Move to position"
+      submitLabel="Move"
       pageCount={pageCount}
       onJump={(index) => onMove(Math.min(index, pageCount - movedCount))}
       onClose={onClose}
