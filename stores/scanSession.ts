@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { recoverPendingPages } from '@/lib/features/scan/addScanPages';
 import { deleteScanPages, type ScanPage } from '@/lib/features/scan/scanPage';
 import {
   createScanSession,
@@ -33,6 +34,11 @@ function createScanStore(services: Services): StoreApi<ScanState> {
         showErrorToast(error);
       }
     }
+
+    void recoverPendingPages(services).then(({ pages, failure }) => {
+      if (failure) showErrorToast(failure);
+      if (pages.length > 0) get().addPages(pages, 'scan', null);
+    }, showErrorToast);
 
     return {
       session: restoreScanSession(services),

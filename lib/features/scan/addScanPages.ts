@@ -6,6 +6,7 @@ import { hasErrorCode } from '@/lib/model/errors';
 import { startPage } from '@/lib/model/job';
 import { MAX_SCAN_PAGE_COUNT } from '@/lib/model/limits';
 import type { ExternalFile } from '@/lib/services/fileStore';
+import type { Services } from '@/lib/services/services';
 
 import { normalizeImage } from './normalizeImage';
 import {
@@ -22,10 +23,16 @@ export interface AddedScanPages {
   failure: unknown;
 }
 
-/** Puts one image at `path`. */
-type FetchImage = (path: string) => Promise<void>;
+/** Holds the scanner's and the picker's files until each has become a page. */
+function getPendingDirectory(services: Services): string {
+  return `${getScanDirectory(services)}/pending`;
+}
 
-function createScanPage({ services }: JobContext, fetchImage: FetchImage): Promise<ScanPage> {
+/** `fetchImage` puts the image at `path`. */
+function createScanPage(
+  services: Services,
+  fetchImage: (path: string) => Promise<void>,
+): Promise<ScanPage> {
   const { fileStore } = services;
   return withTemporaryDirectory(services, async (directory) => {
     const sourcePath = `${directory}/source`;
@@ -44,10 +51,11 @@ function createScanPage({ services }: JobContext, fetchImage: FetchImage): Promi
 }
 
 /** One unreadable image does not cost the user the others. A cancel keeps none. */
-async function createScanPages(
+async function createScanPages<Image>(
   context: JobContext,
-  images: FetchImage[],
+  images: Image[],
   currentPageCount: number,
+  createPage: (image: Image) => Promise<ScanPage>,
 ): Promise<AddedScanPages> {
   const acceptedImages = images.slice(0, Math.max(0, MAX_SCAN_PAGE_COUNT - currentPageCount));
   const pages: ScanPage[] = [];
@@ -55,10 +63,10 @@ async function createScanPages(
   if (acceptedImages.length < images.length) {
     failure = createPageCapError(currentPageCount + images.length);
   }
-  for (const [index, fetchImage] of acceptedImages.entries()) {
+  for (const [index, image] of acceptedImages.entries()) {
     try {
       await startPage(context, index, acceptedImages.length);
-      pages.push(await createScanPage(context, fetchImage));
+      pages.push(await createPage(image));
       await context.yieldControl();
     } catch (error) {
       failure = error;
@@ -76,16 +84,25 @@ export async function addScanPages(
   imagePaths: string[],
   currentPageCount: number,
 ): Promise<AddedScanPages> {
-  const { fileStore } = context.services;
-  const images = imagePaths.map(
-    (imagePath): FetchImage =>
-      (path) =>
-        fileStore.moveFile(imagePath, path),
-  );
+  const { services } = context;
+  const { fileStore } = services;
+  const basePath = `${getPendingDirectory(services)}/${Date.now()}-${services.createUuid()}`;
+  const pendingPaths: string[] = [];
   try {
-    return await createScanPages(context, images, currentPageCount);
+    // Start-up empties the cache, so every file leaves it before the slow work begins.
+    fileStore.createDirectory(getPendingDirectory(services));
+    for (const [index, imagePath] of imagePaths.entries()) {
+      const pendingPath = `${basePath}-${String(index).padStart(2, '0')}`;
+      await fileStore.moveFile(imagePath, pendingPath);
+      pendingPaths.push(pendingPath);
+    }
+    return await createScanPages(context, pendingPaths, currentPageCount, async (pendingPath) => {
+      const page = await createScanPage(services, (path) => fileStore.copyFile(pendingPath, path));
+      fileStore.deletePath(pendingPath);
+      return page;
+    });
   } finally {
-    for (const imagePath of imagePaths) fileStore.deletePath(imagePath);
+    for (const path of [...imagePaths, ...pendingPaths]) fileStore.deletePath(path);
   }
 }
 
@@ -95,10 +112,25 @@ export function addIncomingScanPages(
   files: ExternalFile[],
   currentPageCount: number,
 ): Promise<AddedScanPages> {
-  const images = files.map(
-    (file): FetchImage =>
-      (path) =>
-        copyExternalFile(context, file, path),
+  return createScanPages(context, files, currentPageCount, (file) =>
+    createScanPage(context.services, (path) => copyExternalFile(context, file, path)),
   );
-  return createScanPages(context, images, currentPageCount);
+}
+
+/** Finishes an `addScanPages` that a killed process interrupted. Call it before any other. */
+export async function recoverPendingPages(services: Services): Promise<AddedScanPages> {
+  const { fileStore } = services;
+  const directory = getPendingDirectory(services);
+  const result: AddedScanPages = { pages: [], failure: null };
+  for (const name of fileStore.listDirectory(directory).sort()) {
+    // A move, not a copy: an image that crashes the decoder must not do so at every start.
+    const moveImage = (path: string): Promise<void> =>
+      fileStore.moveFile(`${directory}/${name}`, path);
+    try {
+      result.pages.push(await createScanPage(services, moveImage));
+    } catch (error) {
+      result.failure = error;
+    }
+  }
+  return result;
 }
