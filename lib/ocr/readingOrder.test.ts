@@ -57,6 +57,17 @@ test('a full-width line separates the columns above it from those below', () => 
   expect(getOrder(lines)).toEqual([...LEFT, ...RIGHT, FULL_WIDTH_TEXT, ...MIDDLE, ...RIGHT]);
 });
 
+test('a note in the margin does not join a heading to the columns below it', () => {
+  const lines = [
+    ...createColumn([FULL_WIDTH_TEXT], 0, 60),
+    ...createColumn(LEFT, 0),
+    ...createColumn(RIGHT, 300),
+    ...createColumn(['Note'], 700),
+  ];
+
+  expect(getOrder(lines)).toEqual([FULL_WIDTH_TEXT, ...LEFT, ...RIGHT, 'Note']);
+});
+
 test('a footer under the first column comes last', () => {
   const lines = [
     ...createColumn(LEFT, 0),

@@ -78,10 +78,13 @@ function splitIntoSections(rows: Item[][]): Column[][] {
   let section: Column[] = [];
   rows.forEach((row, index) => {
     const extended = extendColumns(section, row);
-    const closesGutter = extended.length < Math.max(2, section.length);
+    const rowColumns = extendColumns([], row);
+    // A section of one column is a heading or a line of text, and must not cover the row's gutters.
+    const minColumnCount = section.length > 1 ? section.length : Math.max(2, rowColumns.length);
+    const closesGutter = extended.length < minColumnCount;
     if (closesGutter || isFarBelow(row, rows[index - 1] ?? [])) {
       sections.push(section);
-      section = extendColumns([], row);
+      section = rowColumns;
     } else {
       section = extended;
     }
