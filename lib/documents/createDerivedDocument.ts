@@ -108,7 +108,8 @@ export async function createDerivedDocument(
         annotations,
         ocrResults: output.ocrResults,
       };
-      if (outputPassword === output.password) return storeDocument(context, newDocument);
+      if (outputPassword === null || output.password !== null)
+        return storeDocument(context, newDocument);
 
       const encryptedOutput = await encryptOutput(
         context,
