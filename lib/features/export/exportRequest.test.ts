@@ -32,7 +32,7 @@ test.each([
   [{ pageFrom: NaN, pageTo: 3 }, 'pageFrom', 'Enter 1 to 12'],
   [{ pageFrom: 13, pageTo: 3 }, 'pageFrom', 'Enter 1 to 12'],
   [{ pageFrom: 1, pageTo: 13 }, 'pageTo', 'Enter 1 to 12'],
-  [{ pageFrom: 5, pageTo: 3 }, 'pageTo', "Can't be before the first page"],
+  [{ pageFrom: 5, pageTo: 3 }, 'pageTo', 'Enter 5 to 12'],
 ])('the schema reports %p on %s only', (range, field, message) => {
   expect(parseRange(range).error.issues).toMatchObject([{ path: [field], message }]);
 });

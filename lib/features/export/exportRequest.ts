@@ -41,9 +41,10 @@ export function createExportRequestSchema(pageCount: number): z.ZodType {
       jpgQuality: z.int().min(MIN_JPG_QUALITY).max(MAX_JPG_QUALITY),
       fileName: z.string().trim().min(1, 'Enter a file name'),
     })
-    .refine(({ pageFrom, pageTo }) => pageFrom <= pageTo || pageFrom > pageCount, {
-      path: ['pageTo'],
-      error: "Can't be before the first page",
+    .superRefine(({ pageFrom, pageTo }, context) => {
+      if (pageTo >= pageFrom || pageFrom > pageCount) return;
+      const message = `Enter ${pageFrom} to ${pageCount}`;
+      context.addIssue({ code: 'custom', path: ['pageTo'], message });
     });
 }
 

@@ -56,7 +56,7 @@ export const passwordSchema = z
   )
   .refine(
     (password) => password.normalize('NFKC') === password,
-    'Use plain characters. PDF apps disagree on forms such as ², … and no-break spaces.',
+    "Use plain characters. Superscripts, ligatures, loose accents and no-break spaces don't work in every PDF app.",
   )
   .refine(
     hasOneDirection,
