@@ -15,9 +15,11 @@ import { ToolFrame } from '@/components/ui/ToolFrame';
 import { useScanActions } from '@/hooks/useScanActions';
 import { useScanCreation } from '@/hooks/useScanCreation';
 import { useScanSession } from '@/hooks/useScanSession';
+import { useServices } from '@/hooks/useServices';
 import { useUnsavedWorkGuard } from '@/hooks/useUnsavedWorkGuard';
 import { createPageCapError } from '@/lib/features/scan/scanPage';
 import { MAX_SCAN_PAGE_COUNT } from '@/lib/model/limits';
+import { getScanStore } from '@/stores/scanSession';
 import { hideToast, showErrorToast } from '@/stores/toast';
 
 export default function ScanReviewScreen(): ReactNode {
@@ -28,11 +30,11 @@ export default function ScanReviewScreen(): ReactNode {
   const { job, createPdf } = useScanCreation(guard);
   const [isAdding, setIsAdding] = useState(false);
 
-  const [isOpenedWithoutSession] = useState(session === null);
+  const store = getScanStore(useServices());
   useFocusEffect(
     useCallback(() => {
-      if (isOpenedWithoutSession) router.dismissTo('/');
-    }, [isOpenedWithoutSession]),
+      if (!store.getState().session) router.dismissTo('/');
+    }, [store]),
   );
 
   useEffect(() => endEmptySession, [endEmptySession]);

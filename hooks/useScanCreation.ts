@@ -1,6 +1,6 @@
+import { DEFAULT_LIMIT_BYTES } from '@/lib/features/compress/sizeLimit';
 import type { CreatedScan } from '@/lib/features/scan/createScanDocument';
 import { createDefaultTitle, type ScanSession } from '@/lib/features/scan/scanSession';
-import { DEFAULT_LIMIT_BYTES } from '@/lib/features/compress/sizeLimit';
 import { formatFileSize } from '@/lib/text/format';
 import { useCreatedScanStore } from '@/stores/createdScan';
 import { hideToast, showToast } from '@/stores/toast';
@@ -17,7 +17,7 @@ export function useScanCreation(guard: UnsavedWorkGuard): {
 } {
   const job = useJob();
   const { endSession } = useScanSession();
-  const { openDocument, openTool } = useDocumentNavigation();
+  const { openDocument, openTool, returnToLibrary } = useDocumentNavigation();
 
   function showCreatedScan(createdScan: CreatedScan): void {
     const { document, ocrResults, isOcrUnavailable } = createdScan;
@@ -27,7 +27,11 @@ export function useScanCreation(guard: UnsavedWorkGuard): {
     } else if (document.sizeBytes > DEFAULT_LIMIT_BYTES) {
       showToast(`PDF created, ${formatFileSize(document.sizeBytes)}`, {
         label: 'Make smaller',
-        onPress: () => openTool(document.id, 'compress'),
+        onPress() {
+          // Another document may be open by now.
+          returnToLibrary();
+          openTool(document.id, 'compress');
+        },
       });
     }
   }

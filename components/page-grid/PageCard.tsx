@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
@@ -31,6 +31,8 @@ interface PageCardProps extends PageCardContent {
   pageCount: number;
   rotation: Rotation;
   widthDp: number;
+  /** The image is rendered once this has been true. It then stays, for a drag that scrolls. */
+  isInView: boolean;
   onMove(toIndex: number): void;
 }
 
@@ -38,6 +40,8 @@ export function PageCard(props: PageCardProps): ReactNode {
   const { index, pageCount, rotation, widthDp, description, isSelected } = props;
   const { colors, tones } = useTheme();
   const cardStyle = useCardStyle();
+  const [hasImage, setHasImage] = useState(props.isInView);
+  if (props.isInView && !hasImage) setHasImage(true);
   const box = getImageBox(widthDp);
   const imageBox = rotation % 180 === 0 ? box : { widthDp: box.heightDp, heightDp: box.widthDp };
   const pageNumber = index + 1;
@@ -72,7 +76,7 @@ export function PageCard(props: PageCardProps): ReactNode {
           style={[styles.page, { height: box.heightDp }]}
         >
           <View style={[styles.image, { transform: [{ rotate: `${rotation}deg` }] }]}>
-            {props.renderImage(imageBox)}
+            {hasImage && props.renderImage(imageBox)}
           </View>
           <View style={[styles.banner, { backgroundColor: colors.surface }]}>{props.banner}</View>
           <View style={[styles.number, { backgroundColor: colors.overlay }]}>

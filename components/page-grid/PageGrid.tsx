@@ -36,15 +36,19 @@ export function PageGrid<Page extends GridPage>({
   ref,
 }: PageGridProps<Page>): ReactNode {
   const { left, right } = useSafeAreaInsets();
-  const rowWidthDp = useWindowDimensions().width - left - right - 2 * MARGIN_DP + GAP_DP;
+  const { width, height } = useWindowDimensions();
+  const rowWidthDp = width - left - right - 2 * MARGIN_DP + GAP_DP;
   const columnCount = Math.max(2, Math.floor(rowWidthDp / (MIN_CARD_WIDTH_DP + GAP_DP)));
   const cardWidthDp = rowWidthDp / columnCount - GAP_DP;
+  const rowHeightDp = getCardHeight(cardWidthDp) + GAP_DP;
 
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [targetIndex, setTargetIndex] = useState(0);
   const startIndex = getSectionStart(Math.min(targetIndex, pages.length - 1));
-  /** Applied again when the content is laid out, until the user touches the grid. */
+  const [topRowIndex, setTopRowIndex] = useState(0);
+  /** Applied again when the content grows, until the user touches the grid. */
   const pendingOffset = useRef<number | null>(null);
+  const contentHeight = useRef(0);
 
   function applyPendingOffset(): void {
     if (pendingOffset.current === null) return;
@@ -53,11 +57,16 @@ export function PageGrid<Page extends GridPage>({
 
   function scrollToPage(index: number): void {
     const rowIndex = Math.floor((index % SECTION_SIZE) / columnCount);
-    pendingOffset.current = rowIndex * (getCardHeight(cardWidthDp) + GAP_DP);
+    pendingOffset.current = rowIndex * rowHeightDp;
     setTargetIndex(index);
     applyPendingOffset();
   }
   useImperativeHandle(ref, () => ({ scrollToPage }));
+
+  function isInView(sectionIndex: number): boolean {
+    const rowOffset = Math.floor(sectionIndex / columnCount) - topRowIndex;
+    return rowOffset >= -1 && rowOffset <= Math.ceil(height / rowHeightDp);
+  }
 
   function movePage(page: Page, toIndex: number): void {
     onMove(page, toIndex);
@@ -79,7 +88,13 @@ export function PageGrid<Page extends GridPage>({
         ref={scrollRef}
         testID="page-grid"
         contentContainerStyle={styles.content}
-        onContentSizeChange={applyPendingOffset}
+        onContentSizeChange={(_, newHeight) => {
+          if (newHeight > contentHeight.current) applyPendingOffset();
+          contentHeight.current = newHeight;
+        }}
+        onScroll={({ nativeEvent }) =>
+          setTopRowIndex(Math.floor(nativeEvent.contentOffset.y / rowHeightDp))
+        }
         onTouchStart={() => {
           pendingOffset.current = null;
         }}
@@ -108,6 +123,7 @@ export function PageGrid<Page extends GridPage>({
               pageCount={pages.length}
               rotation={item.rotation}
               widthDp={cardWidthDp}
+              isInView={isInView(index)}
               onMove={(toIndex) => movePage(item, toIndex)}
             />
           )}

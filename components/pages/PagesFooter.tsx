@@ -6,7 +6,18 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Footer } from '@/components/ui/Footer';
 import { Notice } from '@/components/ui/Notice';
 import { useOpenDocument } from '@/context/documentSession';
+import { useHasCertificateSignature } from '@/hooks/useHasCertificateSignature';
 import type { PageList } from '@/hooks/usePageList';
+import type { OpenDocument } from '@/lib/documents/openDocument';
+
+function CertificateSignatureNotice({ source }: { source: OpenDocument }): ReactNode {
+  if (!useHasCertificateSignature(source)) return null;
+  return (
+    <Notice kind="warning">
+      {`The digital signature of ${source.document.title} won't be valid in the copy.`}
+    </Notice>
+  );
+}
 
 interface PagesFooterProps {
   list: PageList;
@@ -27,6 +38,9 @@ export function PagesFooter({ list, isBusy, onAppend, onSave }: PagesFooterProps
       {protectedDocument && documents.length > 1 && (
         <Notice>The copy will open with the password of {protectedDocument.title}.</Notice>
       )}
+      {sources.slice(1).map((appended) => (
+        <CertificateSignatureNotice key={appended.handle} source={appended} />
+      ))}
       <ButtonRow>
         <Button
           label="Add PDF"

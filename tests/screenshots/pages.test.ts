@@ -13,7 +13,7 @@ test('Pages', async ({ app, page, capture }) => {
   await capture('pages');
 
   await getButton(page, 'Add PDF').tap();
-  await page.getByLabel('Payslip March').tap();
+  await page.getByRole('checkbox', { name: 'Payslip March' }).tap();
   await getButton(page, 'Add').tap();
   await page.getByLabel('Password', { exact: true }).fill(SAMPLE_PASSWORD);
   await capture('pages-password');
@@ -44,5 +44,6 @@ test('Pages with 2000 pages', async ({ app, page, capture }) => {
   await capture('pages-move');
   await page.getByLabel('Page number').press('Enter');
   await expect(page.getByTestId('page-card-1500')).toBeInViewport();
+  await expect(page.getByTestId('page-card-1501').locator('img')).toBeVisible();
   await capture('pages-2000');
 });

@@ -27,6 +27,22 @@ test('Scan Review', async ({ app, page, capture }) => {
   await capture('scan-skipped-pages');
 });
 
+test('Scan Review at a large font scale', async ({ app, page, capture }) => {
+  await app.open();
+  await app.setFontScale(1.3);
+  await app.setScanner({ pageCount: 2, kind: 'mixed' });
+  await getButton(page, 'Scan').tap();
+  await expect(getButton(page, /^Page 2 of 2. Low/)).toBeVisible();
+  await capture('scan-review-large-text');
+});
+
+test('Scanner unavailable', async ({ app, page, capture }) => {
+  await app.open();
+  await app.setScanner('unavailable');
+  await getButton(page, 'Scan').tap();
+  await capture('scan-unavailable');
+});
+
 test('Scan Review, when it is left, fails or is emptied', async ({ app, page, capture }) => {
   await app.open();
   await app.setScanner({ pageCount: 1 });
