@@ -12,7 +12,17 @@ interface Toast {
   action?: ToastAction;
 }
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+interface ToastState {
+  toast: Toast | null;
+  /** The height of the focused screen's footer, which a toast must not cover. */
+  footerHeight: number;
+}
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, footerHeight: 0 }));
+
+export function setFooterHeight(footerHeight: number): void {
+  useToastStore.setState({ footerHeight });
+}
 
 /** Replaces the visible toast, if there is one. */
 export function showToast(message: string, action?: ToastAction): void {

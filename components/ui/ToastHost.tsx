@@ -13,13 +13,13 @@ import { Touchable } from './Touchable';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
-/** Clears a footer with one row of buttons. */
-const BOTTOM_OFFSET = 88;
+/** Clears the ad slot. */
+const MIN_BOTTOM_OFFSET = 64;
 
 export function ToastHost(): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { toast } = useToastStore();
+  const { toast, footerHeight } = useToastStore();
 
   useEffect(() => hideToast, []);
   useEffect(() => {
@@ -31,13 +31,11 @@ export function ToastHost(): ReactNode {
 
   if (!toast) return null;
   const { message, action } = toast;
+  const bottom = Math.max(insets.bottom + MIN_BOTTOM_OFFSET, footerHeight + SPACING.md);
   return (
     <KeyboardStickyView
-      style={[
-        styles.host,
-        { bottom: insets.bottom + BOTTOM_OFFSET },
-        !action && styles.untouchable,
-      ]}
+      testID="toast"
+      style={[styles.host, { bottom }, !action && styles.untouchable]}
     >
       <Row gap={0} style={[styles.toast, { backgroundColor: colors.overlay }]}>
         <Text color="onOverlay" style={styles.message}>

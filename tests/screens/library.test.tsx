@@ -183,6 +183,20 @@ describe('phone behaviour', () => {
     expect(screen.getByTestId('ad-slot')).toHaveStyle({ paddingBottom: 24 });
   });
 
+  test('a toast stays above the footer', async () => {
+    await importTextPdf(context, { title: 'Lease' });
+    context.services.exportTarget.setScript('failed');
+    await renderApp(context);
+    await chooseMenuItem('Lease', 'Select');
+    fireEvent(await screen.findByTestId('footer'), 'layout', {
+      nativeEvent: { layout: { height: 200 } },
+    });
+
+    await press('Share');
+
+    expect(await screen.findByTestId('toast')).toHaveStyle({ bottom: 212 });
+  });
+
   test('system back closes the drawer', async () => {
     await renderApp(context);
     await press('Open menu');
