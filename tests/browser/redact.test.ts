@@ -2,7 +2,7 @@ import { expect, test } from '@/tests/support/browser/fixtures';
 import { getPointIn } from '@/tests/support/browser/touch';
 import { readPageTexts, renderPagePixels } from '@/tests/support/inspectPdf';
 import { createTextPdf } from '@/tests/support/pdfFixtures';
-import { getMeanBrightness } from '@/tests/support/pixels';
+import { findInkRect, getMeanBrightness } from '@/tests/support/pixels';
 
 const ACCOUNT_LINE = 'Account number 4410 2287 9035';
 /** Of a `createTextPdf` page: lies inside the first line of text. */
@@ -88,6 +88,29 @@ test('dragging the selected mark moves it and draws no other', async ({ app, pag
 
   await expect.poll(async () => (await mark.boundingBox()).y).toBeGreaterThan(y + 120);
   await expect(page.getByText('1 area on 1 page')).toBeVisible();
+});
+
+test('a mark drawn while zoomed in covers the text under the finger', async ({
+  app,
+  page,
+  touch,
+}) => {
+  await openRedactScreen(app, [{ text: 'PIN', sizePt: [360, 100] }]);
+  const firstPage = page.getByTestId('page-1');
+  await expect(page.getByTestId('page-image-1')).toBeVisible();
+  await touch.pinch(await getPointIn(firstPage, { x: 0.25, y: 0.6 }), 2);
+  await expect
+    .poll(async () => (await firstPage.boundingBox()).width)
+    .toBeGreaterThan(page.viewportSize().width);
+
+  await touch.drag(
+    await getPointIn(firstPage, { x: 0.18, y: 0.5 }),
+    await getPointIn(firstPage, { x: 0.32, y: 0.8 }),
+  );
+
+  const inkRect = findInkRect(await renderPagePixels(await exportCopy(app, page)));
+  const expectedRect = { x: 0.18, y: 0.5, w: 0.14, h: 0.3 };
+  for (const key of ['x', 'y', 'w', 'h']) expect(inkRect[key]).toBeCloseTo(expectedRect[key], 1);
 });
 
 test('a row of the list jumps to its mark', async ({ app, page }) => {

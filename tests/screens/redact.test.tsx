@@ -8,8 +8,7 @@ import { createTestContext, importFixture, importTextPdf } from '@/tests/support
 async function renderRedactScreen(importDocument = importStatement) {
   const context = await createTestContext();
   const document = await importDocument(context);
-  await renderApp(context, '/');
-  await userEvent.press(await screen.findByText(document.title));
+  await renderApp(context, `/document/${document.id}`);
   await pressButton('Tools');
   await pressButton(/^Redact/);
   await screen.findByLabelText('Find and mark');

@@ -97,3 +97,18 @@ test('progress and failure', async ({ app, page, capture }) => {
   await expect(page.getByText("The redaction couldn't be verified")).toBeVisible();
   await capture('redact-unverified');
 });
+
+test('cancelled search', async ({ app, page, capture }) => {
+  await app.open({ samples: ['Lease agreement'], route });
+  await expect(page.getByTestId('page-image-1')).toBeVisible();
+  await page.evaluate(() => {
+    const text = new Promise((resolve) => (window.resolveText = resolve));
+    window.previewControl.services.pdfEngine.extractPageText = () => text;
+  });
+
+  await markTerm(page, 'deposit');
+  await capture('redact-searching');
+  await tapButton(page, 'Cancel');
+  await page.evaluate(() => window.resolveText('Lease'));
+  await capture('redact-cancelled');
+});
