@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, test } from '@/tests/support/browser/fixtures';
 import {
+  dragMark,
   drawSignature,
   getRectOnPage,
   goToPage,
@@ -79,8 +80,10 @@ test('a lease gets initials on every page, a signature and a date in one pass', 
   await tapButton(page, 'Place on page');
   await goToPage(page, 12);
   await lastPage.tap({ position: { x: 100, y: 130 } });
+  // A tap takes effect once it can no longer become a double tap.
+  await expect.poll(async () => (await getMarkRect(page, 12, 'Signature')).y).toBeLessThan(0.3);
   await toolbar.getByRole('button', { name: 'Date' }).tap();
-  await touch.drag(getMark(page, 12, 'Date'), await getPointIn(lastPage, { x: 0.8, y: 0.1 }));
+  await dragMark(touch, getMark(page, 12, 'Date'), await getPointIn(lastPage, { x: 0.8, y: 0.1 }));
   await toolbar.getByRole('button', { name: 'Initials' }).tap();
   await typeSignature(page, 'Your initials', 'AS');
   await tapButton(page, 'Place on page');
@@ -91,6 +94,7 @@ test('a lease gets initials on every page, a signature and a date in one pass', 
 
   const copyFile = await exportCopy(app, page);
 
+  expect(dateRect.y).toBeCloseTo(0.1, 1);
   // The signature is the leftmost mark and the date the topmost, so the bounds depend on each.
   const lastPageRect = [signatureRect, dateRect, initialsRect].reduce((a, b) => uniteRects(a, b));
   for (let pageIndex = 0; pageIndex < 12; pageIndex++) {
