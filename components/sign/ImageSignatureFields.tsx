@@ -50,7 +50,9 @@ export function ImageSignatureFields({ draft, updateDraft }: SignatureDraftState
 
   function renderPreview(): ReactElement {
     if (isReading || (image && !mark.isCurrent)) {
-      return <ActivityIndicator aria-label="Preparing the image" color={ON_PAPER_HINT_COLOR} />;
+      return (
+        <ActivityIndicator accessibilityLabel="Preparing the image" color={ON_PAPER_HINT_COLOR} />
+      );
     }
     if (mark.value) {
       return <InlineImageView image={mark.value.preview} accessibilityLabel="Chosen image" />;
