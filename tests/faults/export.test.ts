@@ -3,6 +3,7 @@ import { removePassword } from '@/lib/features/protect/removePassword';
 import { storeAnnotation } from '@/tests/support/annotationFixtures';
 import { exportFiles } from '@/tests/support/exportFixtures';
 import { createTextPdf } from '@/tests/support/pdfFixtures';
+import { transformWithQpdf } from '@/tests/support/qpdf';
 import { openFixture } from '@/tests/support/testLibrary';
 
 import { describeFaults } from './describeFaults';
@@ -15,7 +16,9 @@ let plainPdf;
 let protectedPdf;
 beforeAll(async () => {
   plainPdf = await createTextPdf({ pages: [PAGE, PAGE] });
-  protectedPdf = await createTextPdf({ pages: [PAGE, PAGE], password: PASSWORD });
+  // AES-128, whose key derivation is much faster than that of AES-256.
+  const options = ['--encrypt', PASSWORD, PASSWORD, '128', '--use-aes=y', '--'];
+  protectedPdf = transformWithQpdf(plainPdf, options);
 });
 
 describeFaults('encryptDocument', async (context) => {

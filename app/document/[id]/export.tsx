@@ -19,7 +19,6 @@ export default function ExportScreen(): ReactElement {
   } = useQuery({
     queryKey: ['library', 'annotations', document.id],
     queryFn: () => repo.annotations.listAnnotations(document.id),
-    gcTime: 0,
   });
 
   // The form waits for the annotations, so that no export leaves them out unnoticed.
