@@ -75,6 +75,8 @@ export async function createNodeServices({ inferenceThreadCount = 1 } = {}): Pro
     async openDatabase() {
       const database = openNodeDatabase(databasePath);
       databases.push(database);
+      // This library is temporary, and waiting for the disk would dominate the tests' time.
+      await database.execute('PRAGMA synchronous = OFF');
       return database;
     },
     createUuid: () => randomUUID(),
