@@ -21,6 +21,9 @@ export const loadNodeGraphics = memoizeLoader(async (): Promise<Graphics> => {
   const canvasKit = await requirePackage('canvaskit-wasm/bin/full/canvaskit')();
   const { JsiSkApi } = requirePackage('@shopify/react-native-skia/lib/commonjs/skia/web');
   const Skia: Graphics['Skia'] = JsiSkApi(canvasKit);
+  // The phone's binding reads the whole underlying buffer of a view.
+  const createData = Skia.Data.fromBytes.bind(Skia.Data);
+  Skia.Data.fromBytes = (bytes) => createData(new Uint8Array(bytes.buffer));
   return {
     ...requirePackage('@shopify/react-native-skia/lib/commonjs/skia/types'),
     Skia,

@@ -8,7 +8,9 @@ import type { ImageEncoding } from '@/lib/services/imageCodec';
 // Skia's pixels are invisible to the garbage collector, so the owner of an image disposes of it.
 
 export function decodeRaster({ Skia }: Graphics, bytes: Uint8Array): SkImage {
-  const data = Skia.Data.fromBytes(bytes);
+  // On the phone, `fromBytes` reads the whole underlying buffer and ignores the bounds of a view.
+  const isWholeBuffer = bytes.byteLength === bytes.buffer.byteLength;
+  const data = Skia.Data.fromBytes(isWholeBuffer ? bytes : new Uint8Array(bytes));
   const image = Skia.Image.MakeImageFromEncoded(data);
   data.dispose();
   if (!image) throw new AppError('Corrupt', `Skia cannot decode an image of ${bytes.length} bytes`);
