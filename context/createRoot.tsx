@@ -3,13 +3,14 @@ import type { ComponentType, ReactNode } from 'react';
 
 import type { Services } from '@/lib/services/services';
 
-import { AppProviders } from './AppProviders';
+import { createAppProviders } from './createAppProviders';
 
 /** Returns the app's root component. Each entry point passes its own services. */
 export function createRoot(services: Services): ComponentType {
+  const AppProviders = createAppProviders(services);
   return function Root(): ReactNode {
     return (
-      <AppProviders services={services}>
+      <AppProviders>
         <ExpoRoot context={require.context('../app')} />
       </AppProviders>
     );

@@ -71,7 +71,7 @@ export function DocumentBrowser({
     <View style={styles.listHeader}>
       {!isSearching && actions}
       {resultCount > 0 && (
-        <Row aria-live="polite" style={styles.sectionTitle}>
+        <Row aria-live="polite" collapsable={false} style={styles.sectionTitle}>
           <TitleBlock variant="heading" title={isSearching ? resultsTitle : 'Documents'} />
           <SortControl />
         </Row>

@@ -27,11 +27,10 @@ export function Notice({ kind = 'info', children }: NoticeProps): ReactNode {
   const toneColors = useTheme().tones[tone];
   return (
     <Row
-      aria-live="polite"
       style={[styles.notice, { backgroundColor: toneColors.tint, borderColor: toneColors.tint }]}
     >
       <Icon name={icon} size={20} color={toneColors.icon} />
-      <Text variant="caption" style={styles.text}>
+      <Text variant="caption" aria-live="polite" style={styles.text}>
         {children}
       </Text>
     </Row>

@@ -38,8 +38,9 @@ export function SliderRow({
         <Text variant="label">{valueText}</Text>
       </Row>
       <Slider
-        aria-label={label}
-        aria-valuetext={valueText}
+        // The native slider ignores `aria-*` properties.
+        accessibilityLabel={label}
+        accessibilityValue={{ text: valueText }}
         value={value}
         minimumValue={minimum}
         maximumValue={maximum}

@@ -18,12 +18,15 @@ export function Text({
   tone,
   isCentered,
   style,
+  'aria-live': liveRegion,
   ...props
 }: TextProps): ReactNode {
   const { colors, tones } = useTheme();
   return (
     <NativeText
       {...props}
+      // React Native translates `aria-live` for a View, but not for a Text.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       style={[
         variantStyles[variant],
         { color: tone ? tones[tone].text : colors[color] },

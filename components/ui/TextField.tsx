@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { FONT_FAMILY, SPACING, TOUCH_TARGET_SIZE } from '@/context/theme';
@@ -7,6 +7,12 @@ import { useTheme } from '@/hooks/useTheme';
 import { useCardStyle } from './Card';
 import { Row } from './Row';
 import { Text } from './Text';
+
+/**
+ * Android shows the keyboard only for a window that has the focus, and a sheet's window gains it
+ * some frames after its fields mount. The native `autoFocus` does not wait for that.
+ */
+const AUTO_FOCUS_DELAY_MS = 250;
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -19,7 +25,7 @@ export interface TextFieldProps extends TextInputProps {
   trailing?: ReactNode;
   /** Shows the length beside `maxLength`. */
   hasCounter?: boolean;
-  ref?: Ref<TextInput>;
+  ref?: Ref<Pick<TextInput, 'focus'>>;
 }
 
 export function TextField({
@@ -33,6 +39,8 @@ export function TextField({
   style,
   onFocus,
   onBlur,
+  autoFocus,
+  ref,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { colors } = useTheme();
@@ -40,6 +48,14 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const { value = '', maxLength, multiline } = inputProps;
   const message = error || hint;
+  const inputRef = useRef<TextInput>(null);
+
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
+  useEffect(() => {
+    if (!autoFocus) return;
+    const timer = setTimeout(() => inputRef.current?.focus(), AUTO_FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
 
   return (
     <View style={styles.container}>
@@ -61,6 +77,7 @@ export function TextField({
           prefix
         )}
         <TextInput
+          ref={inputRef}
           aria-label={label}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primaryText}

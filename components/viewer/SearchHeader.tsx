@@ -69,7 +69,11 @@ export function SearchHeader(props: SearchHeaderProps): ReactNode {
             trailing={
               <Row gap={SPACING.xs} style={styles.count}>
                 {search.status === 'searching' && (
-                  <ActivityIndicator aria-label="Searching" size={16} color={colors.primaryText} />
+                  <ActivityIndicator
+                    accessibilityLabel="Searching"
+                    size={16}
+                    color={colors.primaryText}
+                  />
                 )}
                 <Text
                   variant="caption"

@@ -2,7 +2,7 @@ import { act, configure, screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { DeviceEventEmitter, Modal } from 'react-native';
 
-import { AppProviders } from '@/context/AppProviders';
+import { createAppProviders } from '@/context/createAppProviders';
 
 import { registerCleanup } from './cleanup';
 import type { TestContext } from './testLibrary';
@@ -10,17 +10,26 @@ import type { TestContext } from './testLibrary';
 // The engines are real, so a job can take seconds.
 configure({ asyncUtilTimeout: 20_000 });
 
-/** Starts the app at `route`, on the library of `context`. Timers are real. */
-export async function renderApp({ services }: TestContext, route = '/') {
-  const { unmountAsync } = renderRouter('./app', {
-    initialUrl: route,
-    wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
-  });
+async function mountRoot(wrapper: ReturnType<typeof createAppProviders>, route: string) {
+  const { unmountAsync } = renderRouter('./app', { initialUrl: route, wrapper });
   jest.useRealTimers();
   // The engines settle between a test's steps, which React would report as updates outside act.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   registerCleanup(unmountAsync);
   await waitFor(() => expect(screen.queryAllByRole('button')).not.toHaveLength(0));
+}
+
+/** Starts the app at `route`, on the library of `context`. Timers are real. */
+export async function renderApp({ services }: TestContext, route = '/') {
+  const wrapper = createAppProviders(services);
+  await mountRoot(wrapper, route);
+  return {
+    /** Follows Android after a change of font size or language: a new root in the same process. */
+    async recreateActivity() {
+      await screen.unmountAsync();
+      await mountRoot(wrapper, '/');
+    },
+  };
 }
 
 /** Follows Android: the top modal takes the event, and otherwise the `BackHandler` listeners do. */

@@ -1,5 +1,5 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
@@ -21,22 +21,23 @@ function createQueryClient(): QueryClient {
   });
 }
 
-interface AppProvidersProps {
-  services: Services;
-  children: ReactNode;
-}
-
-export function AppProviders({ services, children }: AppProvidersProps): ReactNode {
-  const [queryClient] = useState(createQueryClient);
-  return (
-    <ServicesContext value={services}>
-      <QueryClientProvider client={queryClient}>
-        <SettingsProvider settingsStore={services.settingsStore}>
-          <GestureHandlerRootView>
-            <KeyboardProvider>{children}</KeyboardProvider>
-          </GestureHandlerRootView>
-        </SettingsProvider>
-      </QueryClientProvider>
-    </ServicesContext>
-  );
+/**
+ * Call it once per process. Android mounts the root again for each new activity, so the query
+ * client, which holds the open library, is created outside the component.
+ */
+export function createAppProviders(services: Services): ComponentType<{ children: ReactNode }> {
+  const queryClient = createQueryClient();
+  return function AppProviders({ children }): ReactNode {
+    return (
+      <ServicesContext value={services}>
+        <QueryClientProvider client={queryClient}>
+          <SettingsProvider settingsStore={services.settingsStore}>
+            <GestureHandlerRootView>
+              <KeyboardProvider>{children}</KeyboardProvider>
+            </GestureHandlerRootView>
+          </SettingsProvider>
+        </QueryClientProvider>
+      </ServicesContext>
+    );
+  };
 }
