@@ -1,10 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ColorSwatches } from '@/components/ui/ColorSwatches';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { Sheet } from '@/components/ui/Sheet';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { TextField } from '@/components/ui/TextField';
 import type { Annotation } from '@/lib/model/annotation';
 import { MAX_NOTE_LENGTH } from '@/lib/model/limits';
@@ -25,39 +23,27 @@ export function AnnotationEditSheet(props: AnnotationEditSheetProps): ReactNode 
   const isNote = annotation.type === 'note';
   const [text, setText] = useState(annotation.text ?? '');
   const [color, setColor] = useState(annotation.color);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const trimmedText = text.trim();
 
-  function requestClose(): void {
-    if (trimmedText === (annotation.text ?? '')) onClose();
-    else setIsConfirmingDiscard(true);
-  }
+  const deleteButton = (
+    <Button label="Delete" icon="trash-can-outline" variant="secondary" onPress={onDelete} />
+  );
 
   return (
-    <Sheet
-      isVisible
-      onClose={requestClose}
+    <FormSheet
       title={isNew ? 'New note' : label}
       subtitle={`Page ${annotation.pageIndex + 1}`}
-      footer={
-        <ButtonRow>
-          {isNew ? (
-            <Button label="Cancel" variant="secondary" onPress={requestClose} />
-          ) : (
-            <Button
-              label="Delete"
-              icon="trash-can-outline"
-              variant="secondary"
-              onPress={onDelete}
-            />
-          )}
-          <Button
-            label="Save"
-            isDisabled={isNote && trimmedText === ''}
-            onPress={() => onSave({ ...annotation, color, text: trimmedText || null })}
-          />
-        </ButtonRow>
+      hasUnsavedText={trimmedText !== (annotation.text ?? '')}
+      discardTitle={isNew ? 'Discard this note?' : undefined}
+      secondaryButton={isNew ? undefined : deleteButton}
+      submitButton={
+        <Button
+          label="Save"
+          isDisabled={isNote && trimmedText === ''}
+          onPress={() => onSave({ ...annotation, color, text: trimmedText || null })}
+        />
       }
+      onClose={onClose}
     >
       {isNote && (
         <TextField
@@ -73,16 +59,6 @@ export function AnnotationEditSheet(props: AnnotationEditSheetProps): ReactNode 
         />
       )}
       <ColorSwatches label="Colour" options={colors} value={color} onChange={setColor} />
-      <ConfirmSheet
-        isVisible={isConfirmingDiscard}
-        title={isNew ? 'Discard this note?' : 'Discard your changes?'}
-        message="What you typed will be lost."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
-        onConfirm={onClose}
-        onClose={() => setIsConfirmingDiscard(false)}
-      />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -24,7 +24,7 @@ export function DocumentGate({ routeName, children }: DocumentGateProps): ReactN
   if (state.status !== 'ready') {
     const libraryButton = <Button label="Back to library" onPress={returnToLibrary} />;
     return (
-      <ToolFrame title={state.document?.title ?? ''}>
+      <ToolFrame title={state.document?.title ?? 'Document'}>
         {state.status === 'loading' && <LoadingView label="Opening" />}
         {state.status === 'failed' && <ErrorView error={state.error}>{libraryButton}</ErrorView>}
         {state.status === 'deleted' && (

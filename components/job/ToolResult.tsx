@@ -1,17 +1,18 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { DocumentCard } from '@/components/library/DocumentCard';
-import { summarizeDocument } from '@/components/library/summarizeDocument';
 import type { ToolHeading } from '@/components/tools/toolRegistry';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { StateView } from '@/components/ui/StateView';
 import { ToolFrame } from '@/components/ui/ToolFrame';
+import { useOpenDocument } from '@/context/documentSession';
+import { SPACING } from '@/context/theme';
 import { useDocumentNavigation } from '@/hooks/useDocumentNavigation';
 import { useShareDocuments } from '@/hooks/useShareDocuments';
 import type { Document } from '@/lib/model/document';
 
+import { CopyCard } from './CopyCard';
 import { ExposedAncestors } from './ExposedAncestors';
 
 interface ToolResultProps {
@@ -32,16 +33,18 @@ export function ToolResult({
   heading,
   document,
   title,
-  message = 'Saved as a new copy. The original is unchanged.',
+  message = 'The copy is in your library.\nThe original is unchanged.',
   offersAncestorDeletion,
   hasWarning,
   children,
 }: ToolResultProps): ReactNode {
+  const source = useOpenDocument();
   const { openDocument } = useDocumentNavigation();
   const shareDocuments = useShareDocuments();
   return (
     <ToolFrame
       {...heading}
+      subtitle={source.document.title}
       footer={
         <ButtonRow>
           <Button
@@ -54,17 +57,20 @@ export function ToolResult({
         </ButtonRow>
       }
     >
-      <View>
+      <View style={styles.summary}>
         <StateView
           icon={hasWarning ? 'alert-outline' : 'check'}
           tone={hasWarning ? 'amber' : 'teal'}
           title={title}
           message={message}
         />
-        <DocumentCard document={document} subtitle={summarizeDocument(document)} />
       </View>
+      <CopyCard copy={document} />
       {children}
       {offersAncestorDeletion && <ExposedAncestors copy={document} />}
     </ToolFrame>
   );
 }
+
+// The body's own margin and gap replace most of the padding of `StateView`.
+const styles = StyleSheet.create({ summary: { marginVertical: -SPACING.lg } });

@@ -6,6 +6,9 @@ import { Row } from '@/components/ui/Row';
 import { SPACING } from '@/context/theme';
 import type { Document } from '@/lib/model/document';
 
+/** More badges than this drop their icons, so that two fit on a line of a small phone. */
+const MAX_ICON_COUNT = 2;
+
 const BADGES = [
   { flag: 'isSearchable', label: 'Searchable', icon: 'text-search', tone: 'teal' },
   { flag: 'isSigned', label: 'Signed', icon: 'draw-pen', tone: 'violet' },
@@ -21,10 +24,11 @@ export function listBadges(document: Document): BadgeProps[] {
 export function DocumentBadges({ document }: { document: Document }): ReactNode {
   const badges = listBadges(document);
   if (badges.length === 0) return null;
+  const hasIcons = badges.length <= MAX_ICON_COUNT;
   return (
     <Row gap={SPACING.xs} style={styles.badges}>
-      {badges.map((badge) => (
-        <Badge key={badge.label} {...badge} />
+      {badges.map(({ label, tone, icon }) => (
+        <Badge key={label} label={label} tone={tone} icon={hasIcons ? icon : undefined} />
       ))}
     </Row>
   );

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { MenuSheet, type MenuItem } from '@/components/ui/MenuSheet';
 import { useLibrary } from '@/hooks/useLibrary';
 import { useLibraryChange } from '@/hooks/useLibraryChange';
+import { useSaveDocument } from '@/hooks/useSaveDocument';
 import { useShareDocuments } from '@/hooks/useShareDocuments';
 import type { Document } from '@/lib/model/document';
 
@@ -33,12 +34,14 @@ export function DocumentMenu({
   const { repo } = useLibrary();
   const applyChange = useLibraryChange();
   const shareDocuments = useShareDocuments();
+  const saveDocument = useSaveDocument();
   const [sheet, setSheet] = useState<FollowUpSheet | null>(null);
 
   function createItems(document: Document): MenuItem[] {
     const { id, isFavourite } = document;
     return [
       { label: 'Share', icon: 'share-variant-outline', onPress: () => shareDocuments([document]) },
+      { label: 'Save to device', icon: 'tray-arrow-down', onPress: () => saveDocument(document) },
       {
         label: 'Rename',
         icon: 'pencil-outline',

@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
-import { Sheet } from '@/components/ui/Sheet';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { TextField } from '@/components/ui/TextField';
 import { useLibrary } from '@/hooks/useLibrary';
 import { useRefreshLibrary } from '@/hooks/useRefreshLibrary';
@@ -35,17 +34,11 @@ export function RenameSheet({ document, onClose }: RenameSheetProps): ReactNode 
 
   const saveError = hasFailed ? "The title couldn't be saved. Try again." : null;
   return (
-    <Sheet
-      isVisible
-      isDismissedByTouch={title === document.title}
-      onClose={onClose}
+    <FormSheet
       title="Rename"
-      footer={
-        <ButtonRow>
-          <Button label="Cancel" variant="secondary" onPress={onClose} />
-          <Button label="Save" isDisabled={isBlank} onPress={saveTitle} />
-        </ButtonRow>
-      }
+      hasUnsavedText={!isBlank && title !== document.title}
+      submitButton={<Button label="Save" isDisabled={isBlank} onPress={saveTitle} />}
+      onClose={onClose}
     >
       <TextField
         autoFocus
@@ -59,6 +52,6 @@ export function RenameSheet({ document, onClose }: RenameSheetProps): ReactNode 
         returnKeyType="done"
         onSubmitEditing={saveTitle}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,7 +3,6 @@ import { ActivityIndicator, PixelRatio, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { FileImage } from '@/components/ui/FileImage';
-import { StateView } from '@/components/ui/StateView';
 import { useTheme } from '@/hooks/useTheme';
 import {
   getVisibleRect,
@@ -15,6 +14,7 @@ import { getPageImageSize } from '@/lib/features/viewer/renderPageImage';
 
 import type { AnimatedViewport } from './animatedViewport';
 import { PageDetail } from './PageDetail';
+import { PageFailure } from './PageFailure';
 import { PageReader, type PageReaderAction } from './PageReader';
 import type { DisplayedPage } from './types';
 import { useMeasuredPageSize, usePageImage } from './usePageImage';
@@ -85,12 +85,7 @@ export const PageView = memo(function PageView(props: PageViewProps): ReactNode 
       >
         {image === null && <ActivityIndicator style={styles.fill} color={colors.primary} />}
         {image === 'failed' && (
-          <StateView
-            icon="file-alert-outline"
-            tone="amber"
-            title={`Page ${pageIndex + 1} can't be shown`}
-            message="It may be damaged. Try getting the file again from its source."
-          />
+          <PageFailure pageIndex={pageIndex} sideDp={Math.min(widthDp, heightDp)} />
         )}
         {image !== null && image !== 'failed' && (
           <View testID={`page-image-${pageIndex + 1}`} style={styles.fill}>

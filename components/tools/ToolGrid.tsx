@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useCardStyle } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
@@ -9,6 +9,9 @@ import { SPACING } from '@/context/theme';
 
 import type { Tool, ToolId } from './toolRegistry';
 
+/** In a shorter window the title moves beside the icon, so that every tool stays in view. */
+const MIN_STACKED_WINDOW_HEIGHT = 780;
+
 interface ToolGridProps {
   tools: Tool[];
   onSelect(toolId: ToolId): void;
@@ -17,6 +20,7 @@ interface ToolGridProps {
 /** Two columns. An odd last card takes the whole row. */
 export function ToolGrid({ tools, onSelect }: ToolGridProps): ReactNode {
   const cardStyle = useCardStyle();
+  const isCompact = useWindowDimensions().height < MIN_STACKED_WINDOW_HEIGHT;
   return (
     <View style={styles.grid}>
       {tools.map(({ id, heading, description }) => (
@@ -27,13 +31,15 @@ export function ToolGrid({ tools, onSelect }: ToolGridProps): ReactNode {
           onPress={() => onSelect(id)}
           style={[cardStyle, styles.card]}
         >
-          <IconTile icon={heading.icon} tone={heading.tone} size="small" />
-          <View>
-            <Text variant="label">{heading.title}</Text>
-            <Text variant="caption" color="textSecondary">
-              {description}
+          <View style={[styles.heading, isCompact && styles.compactHeading]}>
+            <IconTile icon={heading.icon} tone={heading.tone} size="small" />
+            <Text variant="label" style={styles.title}>
+              {heading.title}
             </Text>
           </View>
+          <Text variant="caption" color="textSecondary">
+            {description}
+          </Text>
         </Touchable>
       ))}
     </View>
@@ -42,5 +48,8 @@ export function ToolGrid({ tools, onSelect }: ToolGridProps): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  card: { flexGrow: 1, flexBasis: '40%', gap: 10, padding: SPACING.md },
+  card: { flexGrow: 1, flexBasis: '40%', padding: SPACING.md, paddingRight: SPACING.xs },
+  heading: { gap: SPACING.sm },
+  compactHeading: { flexDirection: 'row', alignItems: 'center', paddingBottom: SPACING.xs },
+  title: { flexShrink: 1 },
 });

@@ -68,7 +68,19 @@ export function SegmentedControl<Value>({
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
   track: { flexDirection: 'row', borderRadius: RADIUS.md },
-  target: { flex: 1, minHeight: TOUCH_TARGET_SIZE, padding: SPACING.xs },
-  segment: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.sm },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE,
+    padding: SPACING.xs,
+  },
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    borderRadius: RADIUS.sm,
+  },
   selected: { boxShadow: '0 1px 3px rgba(15, 23, 42, 0.16)' },
 });

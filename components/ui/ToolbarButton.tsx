@@ -16,7 +16,7 @@ interface ToolbarButtonProps {
   isDisabled?: boolean;
 }
 
-/** An icon over its label. The buttons of a row share its width. */
+/** An icon over its label. The buttons of a row share the width that their labels leave. */
 export function ToolbarButton({
   icon,
   label,
@@ -37,7 +37,7 @@ export function ToolbarButton({
       <View style={[styles.indicator, isSelected && { backgroundColor: tones.blue.tint }]}>
         <Icon name={icon} color={colors[color]} />
       </View>
-      <Text variant="toolbar" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Text variant="toolbar" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </Touchable>
@@ -45,7 +45,15 @@ export function ToolbarButton({
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 56,
+    minHeight: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
   indicator: { paddingHorizontal: SPACING.lg, paddingVertical: 3, borderRadius: RADIUS.pill },
   disabled: { opacity: 0.35 },
 });

@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import type { BrowserServices } from '@/dev/browser/services';
 
 import { connectControlPanel, SAMPLES_QUERY } from './controlPanel';
+import { installMouseWheel } from './mouseWheel';
 import { createPreviewControl } from './previewControl';
 import { installBackHandler } from './systemBack';
 
@@ -13,6 +14,7 @@ export async function startApp(services: BrowserServices): Promise<void> {
   const control = createPreviewControl(services);
   window.previewControl = control;
   installBackHandler();
+  installMouseWheel();
   connectControlPanel(control);
   if (location.search === SAMPLES_QUERY) {
     history.replaceState(null, '', '/');
