@@ -39,7 +39,10 @@ test('library and its sheets', async ({ app, page, capture }) => {
 
   await chooseRowMenuItem(page, 'Lease agreement', 'Rename');
   await capture('library-rename');
+  await page.getByLabel('Title', { exact: true }).fill('Lease 2027');
   await app.pressSystemBack();
+  await capture('library-rename-discard');
+  await getButton(page, 'Discard').tap();
 
   await getButton(page, 'Sort: Newest first').tap();
   await capture('library-sort');
@@ -82,6 +85,7 @@ test('long title, every badge and large text', async ({ app, page, capture }) =>
     );
   }, LONG_TITLE);
   await chooseRowMenuItem(page, LONG_TITLE, 'Add to favourites');
+  await capture('library-badges');
   await app.setFontScale(1.3);
   await capture('library-large-text');
   await openDrawerScreen(page, 'Settings');
