@@ -5,7 +5,7 @@ import { PDFDocument } from 'pdf-lib';
 import { getArray, getDict, getDicts, getText } from '@/lib/pdf/objects';
 import { readPageTexts, renderPagePixels } from '@/tests/support/inspectPdf';
 import { findChangedRect, findInkRect } from '@/tests/support/pixels';
-import { dumpPdfObjects, getQpdfProblems } from '@/tests/support/qpdf';
+import { dumpPdfObjects, getQpdfProblems, runQpdf } from '@/tests/support/qpdf';
 import { createRawPdf, formatStream, HELVETICA, readRawPdf, toBytes } from '@/tests/support/rawPdf';
 import { createTestContext, openFixture, openTextPdf } from '@/tests/support/testLibrary';
 
@@ -197,6 +197,24 @@ describe('a merge', () => {
       },
     });
   }
+
+  test('keeps the outline of each document', async () => {
+    const openWithOutline = (title) =>
+      openRawPdf({
+        catalog: '/Outlines<</First 3 0 R>>/Names<</Dests<</Names[(start)[101 0 R/Fit]]>>>>',
+        objects: { 3: `<</Title(${title})/Dest(start)>>` },
+      });
+
+    const copy = await mergeSources(await openWithOutline('Lease'), await openWithOutline('Annex'));
+
+    const { outlines } = JSON.parse(
+      runQpdf(['--json', '--json-key=outlines', copy.filePath]).toString(),
+    );
+    expect(outlines).toMatchObject([
+      { title: 'Lease', destpageposfrom1: 1 },
+      { title: 'Annex', destpageposfrom1: 2 },
+    ]);
+  });
 
   test('keeps the look of fields whose names and font names clash', async () => {
     const first = await openForm('Ada', HELVETICA);
