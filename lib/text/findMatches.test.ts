@@ -18,6 +18,9 @@ test.each([
   ['hyphenation', 'a de\u0002posit', 'deposit', 'de\u0002posit'],
   ['a line break after a hyphen', 'e-\r\nmail', 'e-mail', 'e-\r\nmail'],
   ['a line break in Japanese', '東京\r\n都庁', '京都', '京\r\n都'],
+  ['a line break between a digit and Japanese', '2024\r\n年度', '2024年', '2024\r\n年'],
+  ['Hebrew points', 'שָׁלוֹם', 'שלום', 'שָׁלוֹם'],
+  ['the Arabic glyphs of Persian letters', 'بانك ملي', 'بانک ملی', 'بانك ملي'],
   ['earlier astral characters', '😀 é total', 'total', 'total'],
 ])('findMatches ignores %s', (_difference, text, query, expectedText) => {
   expect(findMatchedTexts(text, query)).toEqual([expectedText]);

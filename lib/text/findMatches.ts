@@ -24,17 +24,19 @@ function getCharacterPattern(character: string): string {
   return character === '-' ? `[-${LINE_END_HYPHENS}]` : escapeRegExp(character);
 }
 
-/** Returns the pattern for the line break that may follow `character` inside a word. */
-function getLineBreakPattern(character: string): string {
-  return character === '-' || UNSPACED_LETTER.test(character) ? '\\s*' : HYPHENATION;
+/** Returns the pattern for the line break that may separate two characters of a word. */
+function getLineBreakPattern(character: string, nextCharacter: string | undefined): string {
+  if (nextCharacter === undefined) return '';
+  return character === '-' || UNSPACED_LETTER.test(character + nextCharacter)
+    ? '\\s*'
+    : HYPHENATION;
 }
 
 function getWordPattern(word: string): string {
   return [...word]
-    .map((character, index, characters) =>
-      index === characters.length - 1
-        ? getCharacterPattern(character)
-        : getCharacterPattern(character) + getLineBreakPattern(character),
+    .map(
+      (character, index, characters) =>
+        getCharacterPattern(character) + getLineBreakPattern(character, characters[index + 1]),
     )
     .join('');
 }

@@ -1,6 +1,6 @@
 /** Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, and zero-width characters. */
 const IGNORED_CHARACTERS =
-  /[\u0300-\u036f\u0591-\u05bd\u064b-\u065f]|[\u0640\u200b-\u200f\u2060\ufeff]/g;
+  /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670]|[\u0640\u200b-\u200f\u2060\ufeff]/g;
 
 /** Characters that Unicode does not decompose, but that users type in their plain form. */
 const REPLACEMENT_BY_CHARACTER: Record<string, string> = {
@@ -13,6 +13,9 @@ const REPLACEMENT_BY_CHARACTER: Record<string, string> = {
   ħ: 'h',
   ı: 'i',
   ς: 'σ',
+  // Fonts draw the Persian yeh and keheh with the glyphs of the Arabic yeh and kaf.
+  '\u06cc': '\u064a',
+  '\u06a9': '\u0643',
   '‘': "'",
   '’': "'",
   '“': '"',
