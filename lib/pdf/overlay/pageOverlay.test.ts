@@ -65,6 +65,20 @@ test('the text of the page stays extractable', async () => {
   expect(await readPageTexts(await drawMarks(pdf))).toEqual(['Lease']);
 });
 
+test('an annotation without resources keeps the font of its page', async () => {
+  const annotation = '<</Subtype/Stamp/F 4/Rect[0 0 90 40]/AP<</N 5 0 R>>>>';
+  const objects = {
+    3: formatStream(''),
+    5: formatStream('BT /F 24 Tf 5 10 Td (Paid) Tj ET', '/Subtype/Form/BBox[0 0 90 40]'),
+  };
+  const pages = [`/Contents 3 0 R/Annots[${annotation}]${RESOURCES}`];
+  const pdf = await readRawPdf(createRawPdf({ pages, objects }));
+
+  const pixels = await renderPagePixels(await drawMarks(pdf));
+
+  expect(findChangedRect(await renderPagePixels(pdf.path), pixels)).toEqual(MARK_RECT);
+});
+
 test('a second overlay keeps the first', async () => {
   const firstPath = await drawMarks(await readRawPdf(createRawPdf()));
   const pdf = await readRawPdf(readFileSync(firstPath));

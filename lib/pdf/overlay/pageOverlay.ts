@@ -4,7 +4,7 @@ import type { JobControl } from '@/lib/model/job';
 import { getContentStreams, readContent } from '@/lib/pdf/content/readContent';
 import { copyStream } from '@/lib/pdf/fileStream';
 import { formatNumbers, multiplyMatrices, type Matrix } from '@/lib/pdf/matrix';
-import { getArray } from '@/lib/pdf/objects';
+import { getArray, getDict } from '@/lib/pdf/objects';
 import { getMediaBox, getPageGeometry } from '@/lib/pdf/pageGeometry';
 import type { PdfFile, PdfPage } from '@/lib/pdf/pdfFile';
 
@@ -67,7 +67,9 @@ export class PageOverlay {
       DecodeParms: content.dict.get(DECODE_PARMS),
     });
     const xObjects = context.obj({ Content: context.register(copyStream(content, formDict)) });
-    page.node.set(PDFName.Resources, context.obj({ XObject: xObjects }));
+    const resources = shareInheritableResources(page);
+    resources.set(PDFName.XObject, xObjects);
+    page.node.set(PDFName.Resources, resources);
     return { contents: [this.getSharedStream('/Content Do\n')], xObjects };
   }
 
@@ -106,6 +108,25 @@ export class PageOverlay {
     this.streamRefByContent.set(content, ref);
     return ref;
   }
+}
+
+/**
+ * Returns new resources for a page whose content moves into a form. Its annotations and nested
+ * forms still look up in them the names that their own resources lack.
+ */
+function shareInheritableResources({ node }: PdfPage): PDFDict {
+  const sharedResources = node.context.obj({});
+  const resources = getDict(node, 'Resources');
+  if (!resources || !(node.has(PDFName.Annots) || resources.has(PDFName.XObject)))
+    return sharedResources;
+  for (const [category, value] of resources.entries()) {
+    if (category === PDFName.XObject) continue;
+    // A direct dictionary would be written once for each page that shares it.
+    const entry = value instanceof PDFDict ? node.context.register(value) : value;
+    resources.set(category, entry);
+    sharedResources.set(category, entry);
+  }
+  return sharedResources;
 }
 
 /** Returns the resource name. A file that was overlaid before already has names of this form. */
