@@ -1,4 +1,13 @@
-import { PDFArray, PDFDict, PDFName, PDFNull, PDFRef, PDFStream, type PDFObject } from 'pdf-lib';
+import {
+  PDFArray,
+  PDFDict,
+  PDFName,
+  PDFNull,
+  PDFNumber,
+  PDFRef,
+  PDFStream,
+  type PDFObject,
+} from 'pdf-lib';
 
 import type { JobControl } from '@/lib/model/job';
 import { readStreamChunk } from '@/lib/pdf/fileStream';
@@ -8,6 +17,9 @@ import type { BufferedOutput } from './bufferedOutput';
 
 const STREAM_CHUNK_SIZE_BYTES = 256 * 1024;
 const OBJECTS_PER_YIELD = 32;
+const MIN_INTEGER = -(2 ** 31);
+/** Flags are unsigned. */
+const MAX_INTEGER = 2 ** 32 - 1;
 
 /** Numbers objects in the order in which they are first referred to, and writes each once. */
 export class ObjectWriter {
@@ -40,7 +52,7 @@ export class ObjectWriter {
       const elements = object.asArray().map((element) => this.serializeObject(element));
       return `[${elements.join(' ')}]`;
     }
-    return object.toString();
+    return object instanceof PDFNumber ? formatNumber(object) : object.toString();
   }
 
   serializeEntries(dict: PDFDict, omittedKey?: PDFName): string {
@@ -90,4 +102,11 @@ export class ObjectWriter {
     }
     this.output.writeText('\nendstream\nendobj\n');
   }
+}
+
+/** PDFium reads an integer beyond 32 bits as 0, so such a value is written as a real. */
+function formatNumber(number: PDFNumber): string {
+  const value = number.asNumber();
+  const isOverflowing = (value < MIN_INTEGER || value > MAX_INTEGER) && Number.isInteger(value);
+  return isOverflowing ? `${BigInt(value)}.0` : number.toString();
 }

@@ -65,6 +65,12 @@ test('a name with lower-case escapes keeps its bytes', async () => {
   expect(await rewriteToText(createRawPdf({ catalog: '/Value/Caf#e9' }))).toContain('/Caf#E9');
 });
 
+test('a real beyond the range of integers stays a real', async () => {
+  const box = '[-3000000000.0 0 4294967295 10000000000000000000000.0]';
+
+  expect(await rewriteToText(createRawPdf({ catalog: `/Value${box}` }))).toContain(box);
+});
+
 test('cancellation stops the writer', async () => {
   const pdf = await readRawPdf(createRawPdf());
   const yieldControl = () => Promise.reject(new AppError('Cancelled', 'The job was cancelled'));
