@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import { readPageTexts } from '@/tests/support/inspectPdf';
 import { createTextPdf } from '@/tests/support/pdfFixtures';
-import { getEncryptionRevision, getQpdfProblems } from '@/tests/support/qpdf';
+import { getEncryptionRevision, getQpdfProblems, transformWithQpdf } from '@/tests/support/qpdf';
+import { createRawPdf, formatStream, HELVETICA, toBytes } from '@/tests/support/rawPdf';
 import { createTestContext, openFixture, openTextPdf } from '@/tests/support/testLibrary';
 
 import { createDerivedDocument } from './createDerivedDocument';
@@ -139,4 +140,48 @@ test('createDerivedDocument without an edit or a new password copies the file by
   const copy = await createDerivedDocument(context, source, 'compress', null);
 
   expect(readFileSync(copy.filePath)).toEqual(readFileSync(source.path));
+});
+
+test.each(['pässwörd', '12 € “Łukasz”', 'пароль'])(
+  'createDerivedDocument keeps the password %s of an AES-128 source',
+  async (password) => {
+    const options = ['--encrypt', password, 'owner password', '128', '--use-aes=y', '--'];
+    const bytes = transformWithQpdf(await createTextPdf({ pageCount: 2 }), options);
+    const source = await openFixture(context, bytes, { password });
+
+    const copy = await createDerivedDocument(context, source, 'edit_pages', removeFirstPage);
+
+    expect(await readPageTexts(copy.filePath, password)).toEqual(['Page 2']);
+  },
+);
+
+test.each([
+  ['a dangling first page', '/Count 2/Kids[99 0 R 101 0 R]', ['', 'Lease']],
+  ['a null page', '/Count 3/Kids[101 0 R null 101 0 R]', ['Lease', '', 'Lease']],
+  ['a Count above its pages', '/Count 2/Kids[101 0 R]', ['Lease', '']],
+])(
+  'createDerivedDocument keeps the page indexes of a tree with %s',
+  async (_name, tree, expectedTexts) => {
+    const file = createRawPdf({
+      pages: [`/MediaBox[0 0 200 100]/Contents 3 0 R/Resources<</Font<</F ${HELVETICA}>>>>`],
+      objects: { 2: `<</Type/Pages${tree}>>`, 3: formatStream('BT /F 9 Tf 9 9 Td (Lease) Tj ET') },
+    });
+    const source = await openFixture(context, toBytes(file));
+
+    const copy = await createDerivedDocument(context, source, 'watermark', async () => undefined);
+
+    expect(await readPageTexts(copy.filePath)).toEqual(expectedTexts);
+  },
+);
+
+test('createDerivedDocument does not blank a page that only the renderer finds', async () => {
+  const file = createRawPdf({ pages: ['', ''], objects: { 102: 'null' } });
+  const source = await openFixture(context, toBytes(file));
+  jest
+    .spyOn(context.services.pdfEngine, 'getPageSize')
+    .mockResolvedValue({ widthPt: 200, heightPt: 100 });
+
+  await expect(
+    createDerivedDocument(context, source, 'watermark', async () => undefined),
+  ).rejects.toMatchObject({ code: 'Corrupt' });
 });

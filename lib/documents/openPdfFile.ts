@@ -1,27 +1,27 @@
-import { hasErrorCode } from '@/lib/model/errors';
 import type { OpenedPdf, PdfEngine } from '@/lib/services/pdfEngine';
 
-import { preparePassword } from './password';
+import { preparePassword, toLegacyPassword, tryPasswords } from './password';
 
 export interface OpenPdfFile extends OpenedPdf {
   path: string;
-  /** The form of the password that opened the file, or null when it needs none. */
+  /** The password that opened the file, as typed or prepared, or null when it needs none. */
   password: string | null;
 }
 
-/** Opens the file with the password as typed, then in its prepared form. */
+/** Opens the file with the password as typed, then in the forms that its revision may need. */
 export async function openPdfFile(
   pdfEngine: PdfEngine,
   path: string,
   password: string | null,
 ): Promise<OpenPdfFile> {
-  try {
-    return { ...(await pdfEngine.open(path, password)), path, password };
-  } catch (error) {
-    const preparedPassword = password && preparePassword(password);
-    if (!hasErrorCode(error, 'WrongPassword') || preparedPassword === password) throw error;
-    return { ...(await pdfEngine.open(path, preparedPassword)), path, password: preparedPassword };
-  }
+  if (password === null) return { ...(await pdfEngine.open(path, null)), path, password };
+  const preparedPassword = preparePassword(password);
+  return tryPasswords([password, preparedPassword, toLegacyPassword(password)], async (form) => ({
+    ...(await pdfEngine.open(path, form)),
+    path,
+    // A copy is encrypted with this, so it must be text that the user can type.
+    password: form === preparedPassword ? form : password,
+  }));
 }
 
 /** Passes `file` to `callback`, and closes it afterwards. */

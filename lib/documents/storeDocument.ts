@@ -1,17 +1,13 @@
 import type { Annotation } from '@/lib/model/annotation';
 import type { Document, Operation } from '@/lib/model/document';
 import type { PageOcrResult } from '@/lib/model/ocrResult';
-import { getPixelSizeAtLongSide } from '@/lib/model/pixelSize';
-import type { PdfEngine } from '@/lib/services/pdfEngine';
 import type { DocumentRecord } from '@/lib/storage/documentRepo';
 
 import type { JobContext } from './context';
 import { deleteOrphanFiles } from './deleteOrphanFiles';
 import type { OpenPdfFile } from './openPdfFile';
+import { renderThumbnail } from './renderThumbnail';
 import { normalizeTitle } from './titles';
-
-const THUMBNAIL_LONG_SIDE_PX = 320;
-const THUMBNAIL_JPG_QUALITY = 80;
 
 export interface NewDocument {
   /** A file in a temporary directory. It moves into the library. */
@@ -30,21 +26,6 @@ export interface NewDocument {
 interface FileMove {
   sourcePath: string;
   destinationPath: string;
-}
-
-async function renderThumbnail(pdfEngine: PdfEngine, file: OpenPdfFile): Promise<string> {
-  const outputPath = `${file.path}.jpg`;
-  const size = getPixelSizeAtLongSide(
-    await pdfEngine.getPageSize(file.handle, 0),
-    THUMBNAIL_LONG_SIDE_PX,
-  );
-  await pdfEngine.renderPage(file.handle, 0, {
-    outputPath,
-    encoding: { format: 'jpg', quality: THUMBNAIL_JPG_QUALITY },
-    pageWidthPx: size.widthPx,
-    pageHeightPx: size.heightPx,
-  });
-  return outputPath;
 }
 
 function createDocumentRecord({ services }: JobContext, newDocument: NewDocument): DocumentRecord {

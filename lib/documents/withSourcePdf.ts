@@ -1,10 +1,11 @@
-import { AppError } from '@/lib/model/errors';
+import { AppError, hasErrorCode } from '@/lib/model/errors';
 import { MalformedPdfError } from '@/lib/pdf/malformedPdfError';
 import type { PdfFile } from '@/lib/pdf/pdfFile';
 import { readPdf } from '@/lib/pdf/reader/readPdf';
 
 import type { JobContext } from './context';
-import { decryptSource, type PdfSource } from './decryptSource';
+import { decryptSource } from './decryptSource';
+import type { OpenPdfFile } from './openPdfFile';
 import { withTemporaryDirectory } from './temporaryFiles';
 
 type PdfCallback<Result> = (pdf: PdfFile, temporaryDirectory: string) => Promise<Result>;
@@ -13,17 +14,28 @@ function isMalformedFileError(error: unknown, path: string): boolean {
   return error instanceof MalformedPdfError && error.path === path;
 }
 
-async function withPdf<Result>(
-  context: JobContext,
+/**
+ * Page indexes come from the renderer. A page tree that it reads differently would misplace edits,
+ * or replace a page that it displays with a blank one.
+ */
+async function assertSamePages(
+  { services }: JobContext,
+  source: OpenPdfFile,
+  { pages }: PdfFile,
   path: string,
-  directory: string,
-  callback: PdfCallback<Result>,
-): Promise<Result> {
-  const pdf = await readPdf(context.services.fileStore, path, context);
-  try {
-    return await callback(pdf, directory);
-  } finally {
-    pdf.close();
+): Promise<void> {
+  if (pages.length !== source.pageCount) {
+    throw new MalformedPdfError(path, `${pages.length} pages, expected ${source.pageCount}`);
+  }
+  for (const [pageIndex, page] of pages.entries()) {
+    if (!page.isMissing) continue;
+    try {
+      await services.pdfEngine.getPageSize(source.handle, pageIndex);
+    } catch (error) {
+      if (hasErrorCode(error, 'Corrupt')) continue;
+      throw error;
+    }
+    throw new MalformedPdfError(path, `pageIndex ${pageIndex} is missing, but the renderer has it`);
   }
 }
 
@@ -34,20 +46,18 @@ async function withPdf<Result>(
  */
 export async function withSourcePdf<Result>(
   context: JobContext,
-  source: PdfSource & { pageCount: number },
+  source: OpenPdfFile,
   callback: PdfCallback<Result>,
 ): Promise<Result> {
-  const runCallback = (path: string, directory: string): Promise<Result> =>
-    withPdf(context, path, directory, (pdf) => {
-      // Page indexes come from the renderer. A page tree that it reads differently would misplace edits.
-      if (pdf.pages.length !== source.pageCount) {
-        throw new MalformedPdfError(
-          path,
-          `${pdf.pages.length} pages, expected ${source.pageCount}`,
-        );
-      }
-      return callback(pdf, directory);
-    });
+  async function runCallback(path: string, directory: string): Promise<Result> {
+    const pdf = await readPdf(context.services.fileStore, path, context);
+    try {
+      await assertSamePages(context, source, pdf, path);
+      return await callback(pdf, directory);
+    } finally {
+      pdf.close();
+    }
+  }
 
   if (source.password === null) {
     try {

@@ -17,7 +17,7 @@ export interface PageGeometry extends PageSize {
   displayMatrix: Matrix;
 }
 
-const US_LETTER_BOX: Box = [0, 0, 612, 792];
+export const US_LETTER_BOX: Box = [0, 0, 612, 792];
 
 /** Follows PDFium, which displays the pages: it ignores UserUnit, and defaults to US Letter. */
 export function getPageGeometry(page: PdfPage): PageGeometry {

@@ -8,6 +8,8 @@ export interface PdfPage {
   readonly ref: PDFRef;
   /** The page's dictionary, with the attributes that it inherits from the page tree. */
   readonly node: PDFDict;
+  /** True for the blank page that stands for one which the page tree lists or counts, but lacks. */
+  readonly isMissing?: boolean;
 }
 
 export interface PdfFile {

@@ -78,10 +78,10 @@ function createTemporaryPdf() {
 }
 
 /** Reads `file` with the app's reader. */
-export async function readRawPdf(file: string | Uint8Array) {
+export async function readRawPdf(file: string | Uint8Array, control = IDLE_CONTROL) {
   const { fileStore, path } = createTemporaryPdf();
   writeFileSync(path, toBytes(file));
-  const pdf = await readPdf(fileStore, path, IDLE_CONTROL);
+  const pdf = await readPdf(fileStore, path, control);
   registerCleanup(pdf.close);
   return { ...pdf, path };
 }

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { createSolidImage } from '@/tests/support/imageFixtures';
 import { createTextPdf } from '@/tests/support/pdfFixtures';
+import { createRawPdf, toBytes } from '@/tests/support/rawPdf';
 import { createTestContext, importFixture, importTextPdf } from '@/tests/support/testLibrary';
 import { createExternalFile } from '@/tests/support/testServices';
 
@@ -77,6 +78,21 @@ test('importPdf does not ask for the password of a file that has only an owner p
   const file = createExternalFile(context.services, await createTextPdf({ password: '' }));
 
   expect(await importPdf(context, file, refusePassword)).toMatchObject({ isEncrypted: false });
+});
+
+test.each([
+  ['is missing', { pages: ['', ''], objects: { 101: 'null' } }],
+  ['is cropped to nothing', { pages: ['/CropBox[300 300 400 400]', ''] }],
+])('importPdf accepts a file whose first page %s', async (_name, options) => {
+  const document = await importFixture(context, toBytes(createRawPdf(options)));
+
+  expect(context.services.fileStore.hasFile(document.thumbnailPath)).toBe(true);
+});
+
+test('importPdf refuses a file whose pages are all missing', async () => {
+  const bytes = toBytes(createRawPdf({ objects: { 101: 'null' } }));
+
+  await expect(importFixture(context, bytes)).rejects.toMatchObject({ code: 'Corrupt' });
 });
 
 test.each([

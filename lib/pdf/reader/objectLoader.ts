@@ -1,5 +1,7 @@
 import { PDFStream, type PDFObject } from 'pdf-lib';
 
+import type { JobControl } from '@/lib/model/job';
+import { readContent } from '@/lib/pdf/content/readContent';
 import { assertWithinLimit } from '@/lib/pdf/limits';
 import { getNumber } from '@/lib/pdf/objects';
 import { decodeStream } from '@/lib/pdf/streams/decodeStream';
@@ -10,6 +12,10 @@ import type { ObjectParser } from '@/lib/pdf/syntax/parseObject';
 import { readIndirectObject } from './parseAtOffset';
 import type { PdfSource } from './pdfSource';
 import type { ObjectLocations } from './readCrossReferences';
+
+/** Encoded. A stream of this size typically decodes in about 20 ms under an interpreter. */
+const MAX_LAZY_STREAM_SIZE_BYTES = 16 * 1024;
+const LOCATIONS_PER_YIELD = 2000;
 
 interface ObjectStream {
   text: string;
@@ -44,6 +50,20 @@ export class ObjectLoader {
     }
   }
 
+  /** A lookup cannot yield, so the object streams that are slow to decode are decoded beforehand. */
+  async loadLargeObjectStreams(control: JobControl): Promise<void> {
+    const visitedNumbers = new Set<number>();
+    let locationCount = 0;
+    for (const location of this.locations.values()) {
+      if (++locationCount % LOCATIONS_PER_YIELD === 0) await control.yieldControl();
+      if (location.type !== 'compressed' || visitedNumbers.has(location.streamNumber)) continue;
+      visitedNumbers.add(location.streamNumber);
+      const stream = this.findObjectStream(location.streamNumber);
+      if (stream.getContentsSize() <= MAX_LAZY_STREAM_SIZE_BYTES) continue;
+      this.addObjectStream(location.streamNumber, stream, await readContent([stream], control));
+    }
+  }
+
   private loadUncompressedObject(objectNumber: number, offset: number): PDFObject {
     const found = readIndirectObject(this.source, this.parser, offset);
     if (found.objectNumber !== objectNumber) {
@@ -61,12 +81,20 @@ export class ObjectLoader {
     return this.parser.parseObject(new Lexer(stream.text, position));
   }
 
-  private loadObjectStream(streamNumber: number): ObjectStream {
+  private findObjectStream(streamNumber: number): PDFStream {
     const stream = this.loadObject(streamNumber);
     if (!(stream instanceof PDFStream)) {
       throw new SyntaxError(`Object ${streamNumber} is not an object stream`);
     }
-    const text = toBinaryString(decodeStream(stream));
+    return stream;
+  }
+
+  private loadObjectStream(streamNumber: number): ObjectStream {
+    const stream = this.findObjectStream(streamNumber);
+    return this.addObjectStream(streamNumber, stream, toBinaryString(decodeStream(stream)));
+  }
+
+  private addObjectStream(streamNumber: number, stream: PDFStream, text: string): ObjectStream {
     this.objectStreamsSizeBytes += text.length;
     assertWithinLimit('objectStreamsSizeBytes', this.objectStreamsSizeBytes);
 

@@ -4,7 +4,8 @@ import { AppError } from '@/lib/model/errors';
 import type { JobControl } from '@/lib/model/job';
 import { MAX_PAGE_COUNT } from '@/lib/model/limits';
 import { assertWithinLimit } from '@/lib/pdf/limits';
-import { getNumber } from '@/lib/pdf/objects';
+import { getDict, getNumber } from '@/lib/pdf/objects';
+import { US_LETTER_BOX } from '@/lib/pdf/pageGeometry';
 import type { PdfPage } from '@/lib/pdf/pdfFile';
 
 const INHERITABLE_KEYS = [PDFName.Resources, PDFName.MediaBox, PDFName.CropBox, PDFName.Rotate];
@@ -18,10 +19,16 @@ export async function readPages(catalog: PDFDict, control: JobControl): Promise<
   const pages: PdfPage[] = [];
   const visitedNodes = new Set<PDFDict>();
 
-  function lookupNode(entry: PDFObject | undefined): PDFDict {
-    const node = context.lookup(entry);
-    if (!(node instanceof PDFDict)) throw new SyntaxError('A page tree node is not a dictionary');
-    return node;
+  function appendPage(page: PdfPage): void {
+    if (pages.push(page) > MAX_PAGE_COUNT) {
+      throw new AppError('FileTooLarge', `The page tree has over ${MAX_PAGE_COUNT} pages`);
+    }
+  }
+
+  function addMissingPage(): void {
+    const MediaBox = pages.at(-1)?.node.get(PDFName.MediaBox) ?? US_LETTER_BOX;
+    const node = context.obj({ Type: 'Page', MediaBox, Resources: {} });
+    appendPage({ ref: context.register(node), node, isMissing: true });
   }
 
   function addPage(entry: PDFObject | undefined, listedNode: PDFDict): void {
@@ -30,9 +37,7 @@ export async function readPages(catalog: PDFDict, control: JobControl): Promise<
     const ref = entry instanceof PDFRef && node === listedNode ? entry : context.register(node);
     node.set(PDFName.Type, PDFName.Page);
     visitedNodes.add(node);
-    if (pages.push({ ref, node }) > MAX_PAGE_COUNT) {
-      throw new AppError('FileTooLarge', `The page tree has over ${MAX_PAGE_COUNT} pages`);
-    }
+    appendPage({ ref, node });
   }
 
   async function visitKids(parent: PDFDict, kids: PDFArray, depth: number): Promise<void> {
@@ -42,7 +47,11 @@ export async function readPages(catalog: PDFDict, control: JobControl): Promise<
     parent.set(PDFName.Type, PAGES);
     const attributes = getInheritableAttributes(parent);
     for (const entry of kids.asArray()) {
-      const node = lookupNode(entry);
+      const node = context.lookup(entry);
+      if (!(node instanceof PDFDict)) {
+        addMissingPage();
+        continue;
+      }
       for (const [key, value] of attributes) if (!node.has(key)) node.set(key, value);
       const nodeKids = context.lookup(node.get(KIDS));
       if (nodeKids instanceof PDFArray) await visitKids(node, nodeKids, depth + 1);
@@ -51,13 +60,16 @@ export async function readPages(catalog: PDFDict, control: JobControl): Promise<
     }
   }
 
-  const root = lookupNode(catalog.get(PAGES));
+  const root = getDict(catalog, 'Pages');
+  if (!root) throw new SyntaxError('The catalog has no Pages dictionary');
   const rootKids = context.lookup(root.get(KIDS));
   if (rootKids instanceof PDFArray) await visitKids(root, rootKids, 1);
   else addPage(catalog.get(PAGES), root);
 
-  // PDFium trusts Count, so the user has seen no page beyond it.
-  return pages.slice(0, getNumber(root, 'Count') || undefined);
+  // PDFium trusts a positive Count, so that is how many pages the user has seen.
+  const count = getNumber(root, 'Count') ?? 0;
+  while (pages.length < count && count <= MAX_PAGE_COUNT) addMissingPage();
+  return count > 0 ? pages.slice(0, count) : pages;
 }
 
 function getInheritableAttributes(node: PDFDict): [PDFName, PDFObject][] {

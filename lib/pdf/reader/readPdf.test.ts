@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { deflateSync } from 'node:zlib';
 
 import { PDFRef } from 'pdf-lib';
@@ -11,6 +12,7 @@ import {
   appendRevision,
   createRawPdf,
   formatStream,
+  IDLE_CONTROL,
   readRawPdf,
   writeTemporaryPdf,
 } from '@/tests/support/rawPdf';
@@ -77,6 +79,19 @@ describe('file structures', () => {
     ).toBe('hidden');
   });
 
+  test('a large object stream is decoded with yields, before its first lookup', async () => {
+    const text = createHash('shake256', { outputLength: 28_000 }).digest('hex');
+    const data = deflateSync(`3 0 (${text})${' '.repeat(1_000_000)}`);
+    const stream = formatStream(data, '/Type/ObjStm/N 1/First 4/Filter/FlateDecode');
+    const file = moveValueToObjectStream(createPdfWithValue('(old)'), stream);
+    const yieldControl = jest.fn();
+
+    const { catalog } = await readRawPdf(file, { ...IDLE_CONTROL, yieldControl });
+
+    expect(yieldControl.mock.calls.length).toBeGreaterThan(15);
+    expect(getText(catalog, 'Value')).toBe(text);
+  });
+
   test.each([
     ['literal string', `(${'a'.repeat(5000)})`, 'a'.repeat(5000)],
     ['hexadecimal string', `<${'61'.repeat(5000)}>`, 'a'.repeat(5000)],
@@ -128,7 +143,7 @@ describe('damage', () => {
     ['no header', () => '<html></html>'],
     ['a truncated end', () => createRawPdf().slice(0, -40)],
     ['shifted offsets', () => createRawPdf().replace('\n', '\n% inserted line\n')],
-    ['a missing page', () => createRawPdf({ objects: { 101: 'null' } })],
+    ['no page tree', () => createRawPdf({ objects: { 2: 'null' } })],
     ['encryption', () => createTextPdf({ password: '' })],
   ])('a file with %s is malformed', async (_name, createFile) => {
     await expect(readRawPdf(await createFile())).rejects.toBeInstanceOf(MalformedPdfError);

@@ -54,6 +54,7 @@ async function readStructure(
       throw convertError(error, path);
     }
   });
+  await loader.loadLargeObjectStreams(control);
   context.largestObjectNumber = FIRST_NEW_OBJECT_NUMBER - 1;
   if (source.majorVersion > 1) context.header = PDFHeader.forVersion(2, 0);
   context.trailerInfo = {
