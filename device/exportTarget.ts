@@ -9,13 +9,20 @@ import { nativeFileExchange } from '@/modules/pdf-engine/nativeFileExchange';
 import { convertPathToUri } from './fileUri';
 import { getNativeErrorCode, throwNativeError } from './nativeErrors';
 
+function getFileName(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}
+
+function copyIntoDocument(path: string, documentUri: string): Promise<unknown> {
+  return copyFile(convertPathToUri(path), documentUri, { replaceIfDestinationExists: true });
+}
+
 async function saveFile(path: string, mimeType: ExportMimeType): Promise<SaveOutcome> {
-  const initialName = path.slice(path.lastIndexOf('/') + 1);
   // The content is copied afterwards: as an argument, it would cross the bridge as one string.
-  const destination = await createDocument('', { initialName, mimeType });
+  const destination = await createDocument('', { initialName: getFileName(path), mimeType });
   if (!destination) return 'cancelled';
   try {
-    await copyFile(convertPathToUri(path), destination.uri, { replaceIfDestinationExists: true });
+    await copyIntoDocument(path, destination.uri);
     return 'saved';
   } catch (error) {
     await unlink(destination.uri);
@@ -38,7 +45,11 @@ async function saveFiles(paths: string[], directoryName: string): Promise<SaveOu
   // The document provider always creates a new directory, and adds a suffix to a name in use.
   const directory = parentDirectory.createDirectory(directoryName);
   try {
-    for (const path of paths) await new File(convertPathToUri(path)).copy(directory);
+    // `File.copy` would query the provider for every file already in the directory, on each call.
+    for (const path of paths) {
+      const mimeType = path.endsWith('.png') ? 'image/png' : 'image/jpeg';
+      await copyIntoDocument(path, directory.createFile(getFileName(path), mimeType).uri);
+    }
     return 'saved';
   } catch (error) {
     directory.delete();

@@ -6,7 +6,7 @@ export interface ExportTarget {
   /** Opens the save dialog. */
   saveFile(path: string, mimeType: ExportMimeType): Promise<SaveOutcome>;
   /**
-   * Opens the directory picker, and copies the files into a new subdirectory named
+   * Opens the directory picker, and copies `.png` or `.jpg` files into a new subdirectory named
    * `directoryName`, with a numeric suffix when that name is taken.
    */
   saveFiles(paths: string[], directoryName: string): Promise<SaveOutcome>;
