@@ -1,10 +1,6 @@
 import { AppError } from '@/lib/model/errors';
-import {
-  MAX_RENDER_PIXEL_COUNT,
-  type PdfEngine,
-  type RenderRequest,
-  type RewriteOptions,
-} from '@/lib/services/pdfEngine';
+import { getRenderRegion } from '@/lib/services/getRenderRegion';
+import type { PdfEngine, RenderRequest, RewriteOptions } from '@/lib/services/pdfEngine';
 import { nativePdfEngine } from '@/modules/pdf-engine/nativePdfEngine';
 
 import { throwNativeError } from './nativeErrors';
@@ -19,18 +15,7 @@ async function renderPage(
   request: RenderRequest,
 ): Promise<void> {
   const { outputPath, encoding, pageWidthPx, pageHeightPx } = request;
-  const region = request.region ?? {
-    leftPx: 0,
-    topPx: 0,
-    widthPx: pageWidthPx,
-    heightPx: pageHeightPx,
-  };
-  const { widthPx, heightPx } = region;
-  if (widthPx < 1 || heightPx < 1 || widthPx * heightPx > MAX_RENDER_PIXEL_COUNT) {
-    throw new RangeError(
-      `A ${widthPx} x ${heightPx} bitmap is outside 1..${MAX_RENDER_PIXEL_COUNT} pixels`,
-    );
-  }
+  const region = getRenderRegion(request);
   const quality = encoding.format === 'jpg' ? encoding.quality : LOSSLESS_QUALITY;
   const options = {
     outputPath,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { OpenDocument } from '@/lib/documents/openDocument';
-import type { PageListItem } from '@/lib/features/pages/pageList';
+import { listSourcePages, type PageListItem } from '@/lib/features/pages/pageList';
 import { rotateClockwise } from '@/lib/model/geometry';
 import { moveItems } from '@/lib/model/moveItems';
 
@@ -34,11 +34,9 @@ interface History {
 }
 
 function listPages(source: OpenDocument): ListedPage[] {
-  return Array.from({ length: source.pageCount }, (_, pageIndex) => ({
-    id: `${source.handle}:${pageIndex}`,
-    source,
-    pageIndex,
-    rotation: 0,
+  return listSourcePages(source).map((page) => ({
+    ...page,
+    id: `${source.handle}:${page.pageIndex}`,
   }));
 }
 

@@ -2,7 +2,6 @@ import { createStore, type StoreApi } from 'zustand';
 
 import {
   avoidOverlap,
-  centerRect,
   getInitialRect,
   getReplacementRect,
   type MarkRole,
@@ -12,7 +11,7 @@ import {
   type SignatureMark,
   type SignaturePlacement,
 } from '@/lib/features/sign/signatureMark';
-import type { PagePoint, PageRect, PageSize } from '@/lib/model/geometry';
+import { centerRect, type PagePoint, type PageRect, type PageSize } from '@/lib/model/geometry';
 
 export interface EditablePlacement extends SignaturePlacement {
   id: number;

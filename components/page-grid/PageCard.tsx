@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/context/theme';
 import { useTheme } from '@/hooks/useTheme';
-import type { Rotation } from '@/lib/model/geometry';
+import { isSideways, type Rotation } from '@/lib/model/geometry';
 
 import type { BoxSize, PageCardContent } from './types';
 
@@ -43,7 +43,7 @@ export function PageCard(props: PageCardProps): ReactNode {
   const [hasImage, setHasImage] = useState(props.isInView);
   if (props.isInView && !hasImage) setHasImage(true);
   const box = getImageBox(widthDp);
-  const imageBox = rotation % 180 === 0 ? box : { widthDp: box.heightDp, heightDp: box.widthDp };
+  const imageBox = isSideways(rotation) ? { widthDp: box.heightDp, heightDp: box.widthDp } : box;
   const pageNumber = index + 1;
   const moveActions = [
     { name: 'moveEarlier', label: 'Move earlier', toIndex: index - 1 },

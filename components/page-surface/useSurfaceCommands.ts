@@ -5,6 +5,7 @@ import { scheduleOnUI } from 'react-native-worklets';
 import { getPageRow, getVisibleRect } from '@/lib/features/viewer/pageLayout';
 import { getVisibleArea, zoomViewport } from '@/lib/features/viewer/viewport';
 
+import { getRectCenter } from '@/lib/model/geometry';
 import { type AnimatedViewport, animateViewport } from './animatedViewport';
 import type { PageReaderAction } from './PageReader';
 import type { SurfaceStore } from './surfaceStore';
@@ -40,8 +41,8 @@ function createSurfaceCommands(store: SurfaceStore, viewport: AnimatedViewport):
     getVisibleCenter() {
       const { layout, bounds, currentPageIndex, viewport: current } = store.getState();
       const row = getPageRow(layout, currentPageIndex);
-      const { x, y, w, h } = getVisibleRect(row, getVisibleArea(current, bounds));
-      return { pageIndex: row.pageIndex, point: { x: x + w / 2, y: y + h / 2 } };
+      const visibleRect = getVisibleRect(row, getVisibleArea(current, bounds));
+      return { pageIndex: row.pageIndex, point: getRectCenter(visibleRect) };
     },
     runReaderAction(action) {
       const zoom = 1 / store.getState().viewport.span;

@@ -11,8 +11,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { StateView } from '@/components/ui/StateView';
 import { SPACING } from '@/context/theme';
 import { useTheme } from '@/hooks/useTheme';
-import { hasArea } from '@/lib/features/redact/redaction';
-import type { PageRect } from '@/lib/model/geometry';
+import { hasArea, type PageRect } from '@/lib/model/geometry';
 import type { DraftMark, RedactionState } from '@/stores/redaction';
 
 import { describeMarks } from './describeRedaction';

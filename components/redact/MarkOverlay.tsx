@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EditableBox } from '@/components/page-surface/EditableBox';
 import type { DisplayedPage } from '@/components/page-surface/types';
-import { hasArea } from '@/lib/features/redact/redaction';
+import { hasArea } from '@/lib/model/geometry';
 import type { RedactionState } from '@/stores/redaction';
 
 /** The same in both themes, because it lies on the page. */

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { PageSurface } from '@/components/page-surface/PageSurface';
 import type { PageDrag, PageSurfaceHandle } from '@/components/page-surface/types';
 import { playSelectionHaptic } from '@/hooks/haptics';
-import { thickenSwipe } from '@/lib/features/redact/markRects';
+import { convertDragToMarkRect } from '@/lib/features/redact/markRects';
 import type { RedactionState } from '@/stores/redaction';
 
 import { MARK_COLOR, MarkOverlay } from './MarkOverlay';
@@ -17,7 +17,7 @@ interface MarkingSurfaceProps {
 export function MarkingSurface({ ref, draft }: MarkingSurfaceProps): ReactNode {
   function addDrawnMark({ pageIndex, rect }: PageDrag): void {
     playSelectionHaptic();
-    draft.addMark({ pageIndex, rect: thickenSwipe(rect) });
+    draft.addMark({ pageIndex, rect: convertDragToMarkRect(rect) });
   }
 
   return (

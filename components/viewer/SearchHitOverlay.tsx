@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { getRectStyle } from '@/components/page-surface/getRectStyle';
 import type { DisplayedPage } from '@/components/page-surface/types';
-import { inflateRect } from '@/lib/features/annotations/snapMark';
 
+import { inflateRect } from '@/lib/model/geometry';
 import type { DocumentSearch } from './useDocumentSearch';
 
 const PADDING_DP = 2;

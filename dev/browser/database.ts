@@ -23,7 +23,7 @@ export async function openBrowserDatabase(): Promise<SqlDatabase> {
   const { oo1, capi } = await loadSqlite();
   const connection = new oo1.DB(DATABASE_PATH);
 
-  async function write(sql: string, parameters: SqlValue[]): Promise<void> {
+  async function runAndPersist(sql: string, parameters: SqlValue[]): Promise<void> {
     connection.exec({ sql, bind: parameters });
     if (capi.sqlite3_get_autocommit(connection)) {
       await set(STORAGE_KEY, capi.sqlite3_js_db_export(connection));
@@ -31,8 +31,8 @@ export async function openBrowserDatabase(): Promise<SqlDatabase> {
   }
 
   return {
-    execute: (script) => write(script, []),
-    run: write,
+    execute: (script) => runAndPersist(script, []),
+    run: runAndPersist,
     query: async <Row>(sql: string, parameters: SqlValue[]) =>
       connection.exec({
         sql,

@@ -21,7 +21,7 @@ export function describeBrowserFile(file: File): IncomingFile {
   return { uri, name: file.name, sizeBytes: file.size, mimeType: file.type || null };
 }
 
-export async function readBrowserFile(file: File): Promise<Uint8Array> {
+async function readBrowserFile(file: File): Promise<Uint8Array> {
   return new Uint8Array(await file.arrayBuffer());
 }
 

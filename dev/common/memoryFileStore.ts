@@ -1,4 +1,5 @@
 import { AppError } from '@/lib/model/errors';
+import { concatenateChunks } from '@/lib/pdf/streams/concatenateChunks';
 import type { FileStore } from '@/lib/services/fileStore';
 
 const LIBRARY_DIRECTORY = '/files';
@@ -16,16 +17,6 @@ interface MemoryFileStoreOptions {
 
 function getParentPath(path: string): string {
   return path.slice(0, path.lastIndexOf('/'));
-}
-
-function concatenateChunks(chunks: Uint8Array[]): Uint8Array<ArrayBuffer> {
-  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }
 
 /** `FileStore` is synchronous and a page's storage is not, so the files live in memory. */

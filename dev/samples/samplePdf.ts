@@ -1,13 +1,9 @@
-import { PDFDocument, type RGB, rgb, StandardFonts } from 'pdf-lib';
+import { PDFDocument, rgb, StandardFonts } from 'pdf-lib';
 
+import { parseColor } from '@/lib/pdf/parseColor';
 import type { SamplePage } from './samplePage';
 
 const A4_WIDTH_PT = 595;
-
-function parseColor(hex: string): RGB {
-  const value = parseInt(hex.slice(1), 16);
-  return rgb((value >> 16) / 255, ((value >> 8) & 0xff) / 255, (value & 0xff) / 255);
-}
 
 export async function createSamplePdf(pages: SamplePage[]): Promise<Uint8Array> {
   const pdf = await PDFDocument.create();
@@ -21,13 +17,19 @@ export async function createSamplePdf(pages: SamplePage[]): Promise<Uint8Array> 
         y: heightPt - box.yPt - box.heightPt,
         width: box.widthPt,
         height: box.heightPt,
-        color: parseColor(box.color),
+        color: rgb(...parseColor(box.color)),
       });
     }
     for (const { text, xPt, yPt, sizePt, color, isBold, isRightAligned } of texts) {
       const font = isBold ? boldFont : regularFont;
       const x = isRightAligned ? xPt - font.widthOfTextAtSize(text, sizePt) : xPt;
-      page.drawText(text, { x, y: heightPt - yPt, font, size: sizePt, color: parseColor(color) });
+      page.drawText(text, {
+        x,
+        y: heightPt - yPt,
+        font,
+        size: sizePt,
+        color: rgb(...parseColor(color)),
+      });
     }
   }
   return pdf.save({ objectsPerTick: Infinity });

@@ -36,7 +36,7 @@ const TEXT_PRESERVING_OPERATIONS: DerivedOperation[] = [
   'compress',
 ];
 
-function checkSources({ services }: JobContext, documents: Document[]): void {
+function assertSourcesAvailable({ services }: JobContext, documents: Document[]): void {
   for (const document of documents) assertFileExists(services.fileStore, document);
   assertFreeStorage(
     services.fileStore,
@@ -83,7 +83,7 @@ export async function createDerivedDocument(
   const { outputPassword = sourcePassword, title = source.document.title } = options;
 
   await startStage(context, 'preparing');
-  checkSources(context, sources);
+  assertSourcesAvailable(context, sources);
   // Read first: the source's rows may be deleted while the job runs.
   const annotations =
     options.annotations ?? (await context.repo.annotations.listAnnotations(source.document.id));

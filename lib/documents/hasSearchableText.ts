@@ -1,4 +1,5 @@
 import { AppError, type ErrorCode } from '@/lib/model/errors';
+import { startPage } from '@/lib/model/job';
 import { inspectPage } from '@/lib/pdf/inspectPage';
 
 import type { JobContext } from './context';
@@ -20,12 +21,7 @@ async function findPageWithText(
   firstPageIndex: number,
 ): Promise<number | null> {
   for (let pageIndex = firstPageIndex; pageIndex < file.pageCount; pageIndex++) {
-    context.reportProgress({
-      stage: 'verifying',
-      completedCount: pageIndex,
-      totalCount: file.pageCount,
-    });
-    await context.yieldControl();
+    await startPage(context, pageIndex, file.pageCount, 'verifying');
     const text = await readPageText(context.services.pdfEngine, file.handle, pageIndex);
     if (text.trim() !== '') return pageIndex;
   }

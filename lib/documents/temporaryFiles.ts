@@ -14,8 +14,8 @@ function getCachePath({ fileStore }: Services, name: string): string {
   return `${fileStore.cacheDirectory}/${APP_DIRECTORY_NAME}/${name}`;
 }
 
-function createUniqueDirectory(services: Services, parentName: string): string {
-  const directory = `${getCachePath(services, parentName)}/${services.createUuid()}`;
+export function createUniqueDirectory(services: Services, parentDirectory: string): string {
+  const directory = `${parentDirectory}/${services.createUuid()}`;
   services.fileStore.createDirectory(directory);
   return directory;
 }
@@ -24,8 +24,9 @@ function createUniqueDirectory(services: Services, parentName: string): string {
 export async function withTemporaryDirectory<Result>(
   services: Services,
   callback: (directory: string) => Promise<Result>,
+  parentDirectory = getCachePath(services, 'jobs'),
 ): Promise<Result> {
-  const directory = createUniqueDirectory(services, 'jobs');
+  const directory = createUniqueDirectory(services, parentDirectory);
   try {
     return await callback(directory);
   } finally {
@@ -35,7 +36,7 @@ export async function withTemporaryDirectory<Result>(
 
 /** Creates a directory for rendered pages or shared copies. It is deleted with the document. */
 export function createDocumentCacheDirectory(services: Services, documentId: string): string {
-  return createUniqueDirectory(services, documentId);
+  return createUniqueDirectory(services, getCachePath(services, documentId));
 }
 
 export function deleteDocumentCache(services: Services, documentId: string): void {

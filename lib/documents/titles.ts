@@ -26,7 +26,7 @@ export function normalizeTitle(text: string): string {
   return truncateToLength(line, MAX_TITLE_LENGTH).trimEnd() || DEFAULT_TITLE;
 }
 
-/** Appends the operation's suffix, in place of an earlier one. */
+/** Appends the operation's suffix, replacing an earlier one. */
 export function createCopyTitle(sourceTitle: string, operation: DerivedOperation): string {
   const suffix = ` (${SUFFIX_BY_OPERATION[operation]})`;
   const baseTitle = normalizeTitle(sourceTitle.replace(TRAILING_SUFFIX, ''));

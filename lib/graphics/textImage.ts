@@ -4,6 +4,7 @@ import type { PixelRect } from '@/lib/model/geometry';
 import { limitPixelCount, POINTS_PER_INCH, scalePixelSize } from '@/lib/model/pixelSize';
 import type { BundledFontFamily, Graphics } from '@/lib/services/graphics';
 
+import { RIGHT_TO_LEFT_BLOCKS } from '@/lib/text/characterClasses';
 import { findVisibleRect } from './alphaChannel';
 import { encodeInlineImage, type InlineImage } from './inlineImage';
 import { encodeMaskedImage, type MaskedImage } from './maskedImage';
@@ -40,7 +41,7 @@ const MAX_PREVIEW_PIXEL_COUNT = 200_000;
 const MAX_PREVIEW_SCALE = 4;
 
 /** Matches when the first letter is of a right-to-left script: rule P2 of Unicode's bidi algorithm. */
-const RIGHT_TO_LEFT_PATTERN = /^\P{L}*(?=\p{L})[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/u;
+const RIGHT_TO_LEFT_PATTERN = new RegExp(`^\\P{L}*(?=\\p{L})[${RIGHT_TO_LEFT_BLOCKS}]`, 'u');
 
 async function createParagraph(graphics: Graphics, styledText: StyledText): Promise<SkParagraph> {
   const { Skia, TextAlign, TextDirection } = graphics;

@@ -31,6 +31,11 @@ export interface PixelRect extends PixelSize {
 export type Rotation = 0 | 90 | 180 | 270;
 
 export const FULL_PAGE_RECT: PageRect = { x: 0, y: 0, w: 1, h: 1 };
+export const EMPTY_RECT: PageRect = { x: 0, y: 0, w: 0, h: 0 };
+
+export function isSideways(rotation: Rotation): boolean {
+  return rotation === 90 || rotation === 270;
+}
 
 export function rotateClockwise(rotation: Rotation): Rotation {
   return ((rotation + 90) % 360) as Rotation;
@@ -68,4 +73,48 @@ export function hasIntersection(first: PageRect, second: PageRect): boolean {
     first.y < second.y + second.h &&
     second.y < first.y + first.h
   );
+}
+
+export function inflateRect(rect: PageRect, margin: Pick<PageRect, 'w' | 'h'>): PageRect {
+  const { x, y, w, h } = rect;
+  return { x: x - margin.w, y: y - margin.h, w: w + 2 * margin.w, h: h + 2 * margin.h };
+}
+
+export function clipRectToPage({ x, y, w, h }: PageRect): PageRect {
+  return createRectFromCorners(
+    { x: clampNumber(x, 0, 1), y: clampNumber(y, 0, 1) },
+    { x: clampNumber(x + w, 0, 1), y: clampNumber(y + h, 0, 1) },
+  );
+}
+
+export function getRectCenter({ x, y, w, h }: PageRect): PagePoint {
+  return { x: x + w / 2, y: y + h / 2 };
+}
+
+/** Returns the rectangle of the size of `rect` that is nearest to `center` within the page. */
+export function centerRect({ w, h }: Pick<PageRect, 'w' | 'h'>, center: PagePoint): PageRect {
+  return {
+    x: clampNumber(center.x - w / 2, 0, 1 - w),
+    y: clampNumber(center.y - h / 2, 0, 1 - h),
+    w,
+    h,
+  };
+}
+
+export function hasArea(rect: PageRect): boolean {
+  return rect.w > 0 && rect.h > 0;
+}
+
+/** Returns where `rect` lies after its page is rotated by `rotation`. */
+export function rotateRect({ x, y, w, h }: PageRect, rotation: Rotation): PageRect {
+  switch (rotation) {
+    case 0:
+      return { x, y, w, h };
+    case 90:
+      return { x: 1 - y - h, y: x, w: h, h: w };
+    case 180:
+      return { x: 1 - x - w, y: 1 - y - h, w, h };
+    case 270:
+      return { x: y, y: 1 - x - w, w: h, h: w };
+  }
 }

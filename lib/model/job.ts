@@ -19,13 +19,17 @@ export interface JobControl {
 }
 
 /** Reports that work on item `index` of `totalCount` starts, and yields. */
-export function startPage(control: JobControl, index: number, totalCount: number): Promise<void> {
-  control.reportProgress({ stage: 'processing', completedCount: index, totalCount });
+export function startPage(
+  control: JobControl,
+  index: number,
+  totalCount: number,
+  stage: JobStage = 'processing',
+): Promise<void> {
+  control.reportProgress({ stage, completedCount: index, totalCount });
   return control.yieldControl();
 }
 
 /** Reports that a stage without countable steps starts, and yields. */
 export function startStage(control: JobControl, stage: JobStage): Promise<void> {
-  control.reportProgress({ stage, completedCount: 0, totalCount: 1 });
-  return control.yieldControl();
+  return startPage(control, 0, 1, stage);
 }

@@ -1,4 +1,10 @@
-import type { PageSize, PixelSize } from './geometry';
+import {
+  clampNumber,
+  type PageRect,
+  type PageSize,
+  type PixelRect,
+  type PixelSize,
+} from './geometry';
 
 export const POINTS_PER_INCH = 72;
 
@@ -36,4 +42,14 @@ export function getPixelSizeAtDpi(pageSize: PageSize, dpi: number): PixelSize {
 export function getPixelSizeAtLongSide(pageSize: PageSize, longSidePx: number): PixelSize {
   const longSidePt = Math.max(pageSize.widthPt, pageSize.heightPt);
   return getPixelSizeAtDpi(pageSize, (longSidePx / longSidePt) * POINTS_PER_INCH);
+}
+
+/** Returns every pixel that `rect` touches, and `marginPx` more on each side, within the raster. */
+export function roundRectOutwards(rect: PageRect, size: PixelSize, marginPx = 0): PixelRect {
+  const { widthPx, heightPx } = size;
+  const leftPx = clampNumber(Math.floor(rect.x * widthPx) - marginPx, 0, widthPx);
+  const topPx = clampNumber(Math.floor(rect.y * heightPx) - marginPx, 0, heightPx);
+  const rightPx = clampNumber(Math.ceil((rect.x + rect.w) * widthPx) + marginPx, 0, widthPx);
+  const bottomPx = clampNumber(Math.ceil((rect.y + rect.h) * heightPx) + marginPx, 0, heightPx);
+  return { leftPx, topPx, widthPx: rightPx - leftPx, heightPx: bottomPx - topPx };
 }

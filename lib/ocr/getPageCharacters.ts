@@ -1,10 +1,8 @@
-import { createRectFromCorners, type PageRect, uniteRects } from '@/lib/model/geometry';
+import { createRectFromCorners, EMPTY_RECT, uniteRects, type PageRect } from '@/lib/model/geometry';
 import type { PageCharacters } from '@/lib/services/pdfEngine';
 
 import { splitIntoCharacters } from './glyphWidths';
 import { getLinePoint, type PageTextLine } from './pageTextLine';
-
-const EMPTY_RECT: PageRect = { x: 0, y: 0, w: 0, h: 0 };
 
 /** Returns the bounds of the part of `line` between two fractions of its length. */
 export function getSpanRect(line: PageTextLine, start: number, end: number): PageRect {

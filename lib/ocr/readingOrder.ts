@@ -3,7 +3,7 @@ import type { RecognizedLine } from './recognizeLine';
 import { computeMedian } from './statistics';
 
 /** A line's extent on the upright, deskewed page, in pixels. */
-interface Item {
+interface LineExtent {
   line: RecognizedLine;
   left: number;
   right: number;
@@ -11,9 +11,9 @@ interface Item {
   height: number;
 }
 
-/** Items whose horizontal extents overlap, directly or through one another. */
+/** Lines whose horizontal extents overlap, directly or through one another. */
 interface Column {
-  items: Item[];
+  items: LineExtent[];
   left: number;
   right: number;
 }
@@ -27,7 +27,7 @@ const MIN_COLUMN_LINE_COUNT = 3;
 const MIN_PROSE_CHARACTER_COUNT = 18;
 const MIN_PROSE_FILL_RATIO = 0.75;
 
-function createItem(line: RecognizedLine, pageAngleRadians: number): Item {
+function createLineExtent(line: RecognizedLine, pageAngleRadians: number): LineExtent {
   const { center, angleRadians, lengthPx, heightPx } = line.box;
   const cos = Math.cos(pageAngleRadians);
   const sin = Math.sin(pageAngleRadians);
@@ -39,8 +39,8 @@ function createItem(line: RecognizedLine, pageAngleRadians: number): Item {
 }
 
 /** Returns the rows from top to bottom, each from left to right. */
-function splitIntoRows(items: Item[]): Item[][] {
-  const rows: Item[][] = [];
+function splitIntoRows(items: LineExtent[]): LineExtent[][] {
+  const rows: LineExtent[][] = [];
   for (const item of [...items].sort((first, second) => first.middle - second.middle)) {
     const row = rows[rows.length - 1];
     const top = row?.[0];
@@ -52,7 +52,7 @@ function splitIntoRows(items: Item[]): Item[][] {
 }
 
 /** Returns `columns` with the items of `row` added, from left to right. */
-function extendColumns(columns: Column[], row: Item[]): Column[] {
+function extendColumns(columns: Column[], row: LineExtent[]): Column[] {
   const parts = [...columns, ...row.map((item) => ({ ...item, items: [item] }))];
   const merged: Column[] = [];
   for (const { items, left, right } of parts.sort((first, second) => first.left - second.left)) {
@@ -67,13 +67,13 @@ function extendColumns(columns: Column[], row: Item[]): Column[] {
   return merged;
 }
 
-function isFarBelow([item]: Item[], [previousItem]: Item[]): boolean {
+function isFarBelow([item]: LineExtent[], [previousItem]: LineExtent[]): boolean {
   if (!item || !previousItem) return false;
   return item.middle - previousItem.middle > MAX_ROW_DISTANCE_RATIO * previousItem.height;
 }
 
 /** Splits the page into runs of consecutive rows through which the same gutters pass. */
-function splitIntoSections(rows: Item[][]): Column[][] {
+function splitIntoSections(rows: LineExtent[][]): Column[][] {
   const sections: Column[][] = [];
   let section: Column[] = [];
   rows.forEach((row, index) => {
@@ -102,7 +102,7 @@ function isProse({ items, left, right }: Column): boolean {
   );
 }
 
-function sortSection(columns: Column[]): Item[] {
+function sortSection(columns: Column[]): LineExtent[] {
   const fullColumns = columns.filter((column) => column.items.length >= MIN_COLUMN_LINE_COUNT);
   if (fullColumns.length >= 2 && fullColumns.every(isProse)) {
     return columns.flatMap((column) => splitIntoRows(column.items).flat());
@@ -113,7 +113,7 @@ function sortSection(columns: Column[]): Item[] {
 /** Columns of running text come one after another. Everything else is read row by row. */
 export function sortInReadingOrder(lines: RecognizedLine[]): RecognizedLine[] {
   const pageAngleRadians = getDominantAngle(lines.map((line) => line.box));
-  const rows = splitIntoRows(lines.map((line) => createItem(line, pageAngleRadians)));
+  const rows = splitIntoRows(lines.map((line) => createLineExtent(line, pageAngleRadians)));
   return splitIntoSections(rows)
     .flatMap(sortSection)
     .map((item) => item.line);

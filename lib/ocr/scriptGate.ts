@@ -63,12 +63,12 @@ function createSamples(lines: RecognizedLine[]): Sample[] {
     letters: line.characters.filter(isLetter),
   }));
   const shortSamples = samples.filter((sample) => sample.letters.length < MIN_LETTER_COUNT);
-  const pool = {
+  const mergedSample = {
     lines: shortSamples.flatMap((sample) => sample.lines),
     letters: shortSamples.flatMap((sample) => sample.letters),
   };
   const longSamples = samples.filter((sample) => sample.letters.length >= MIN_LETTER_COUNT);
-  return shortSamples.length > 0 ? [...longSamples, pool] : longSamples;
+  return shortSamples.length > 0 ? [...longSamples, mergedSample] : longSamples;
 }
 
 /**

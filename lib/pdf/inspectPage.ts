@@ -51,7 +51,7 @@ export async function inspectPage(page: PdfPage, control: JobControl): Promise<P
       const { widthPx, heightPx } = image;
       const dpi = Math.sqrt((widthPx * heightPx) / getImageArea(image)) * POINTS_PER_INCH;
       const candidate = { widthPx, heightPx, dpi, coverage };
-      if (isLarger(candidate, inspection.largestImage)) inspection.largestImage = candidate;
+      if (isLargerImage(candidate, inspection.largestImage)) inspection.largestImage = candidate;
     },
   });
   if (totalCoverage <= MIN_SCANNED_COVERAGE) return inspection;
@@ -59,7 +59,7 @@ export async function inspectPage(page: PdfPage, control: JobControl): Promise<P
 }
 
 /** Copiers lay a sharp text mask over a coarse background: of such layers, the sharpest counts. */
-function isLarger(image: PageImage, other: PageImage | null): boolean {
+function isLargerImage(image: PageImage, other: PageImage | null): boolean {
   if (!other) return true;
   const areLayers = Math.min(image.coverage, other.coverage) > MIN_SCANNED_COVERAGE;
   return areLayers ? image.dpi > other.dpi : image.coverage > other.coverage;

@@ -5,7 +5,11 @@ function getUtf8Length(character: string): number {
   return codePoint < 0x10000 ? 3 : 4;
 }
 
-function truncate(text: string, maxSize: number, getSize: (character: string) => number): string {
+function truncateToSize(
+  text: string,
+  maxSize: number,
+  getSize: (character: string) => number,
+): string {
   let truncatedText = '';
   let size = 0;
   for (const character of text) {
@@ -18,10 +22,10 @@ function truncate(text: string, maxSize: number, getSize: (character: string) =>
 
 /** Keeps at most `maxLength` UTF-16 code units, without splitting a code point. */
 export function truncateToLength(text: string, maxLength: number): string {
-  return truncate(text, maxLength, (character) => character.length);
+  return truncateToSize(text, maxLength, (character) => character.length);
 }
 
 /** Keeps at most `maxByteCount` bytes of UTF-8, without splitting a code point. */
 export function truncateToUtf8Bytes(text: string, maxByteCount: number): string {
-  return truncate(text, maxByteCount, getUtf8Length);
+  return truncateToSize(text, maxByteCount, getUtf8Length);
 }

@@ -1,5 +1,6 @@
 import type { PixelSize } from '@/lib/model/geometry';
-import { MAX_RENDER_PIXEL_COUNT, type RenderRequest } from '@/lib/services/pdfEngine';
+import { getRenderRegion } from '@/lib/services/getRenderRegion';
+import type { RenderRequest } from '@/lib/services/pdfEngine';
 
 import { type PdfiumDocument, withPage } from './document';
 import { getHeap } from './memory';
@@ -15,18 +16,13 @@ export interface RgbaPixels extends PixelSize {
 export function renderPixels(
   document: PdfiumDocument,
   pageIndex: number,
-  { pageWidthPx, pageHeightPx, region }: RenderRequest,
+  request: RenderRequest,
 ): RgbaPixels {
   const { module, formAddress } = document;
-  const wholePage = { leftPx: 0, topPx: 0, widthPx: pageWidthPx, heightPx: pageHeightPx };
-  const { leftPx, topPx, widthPx, heightPx } = region ?? wholePage;
+  const { pageWidthPx, pageHeightPx } = request;
+  const { leftPx, topPx, widthPx, heightPx } = getRenderRegion(request);
   if (![pageWidthPx, pageHeightPx, leftPx, topPx, widthPx, heightPx].every(Number.isInteger)) {
     throw new RangeError('The page size and region of a render must be whole pixels');
-  }
-  if (widthPx < 1 || heightPx < 1 || widthPx * heightPx > MAX_RENDER_PIXEL_COUNT) {
-    throw new RangeError(
-      `A ${widthPx} x ${heightPx} bitmap is outside 1..${MAX_RENDER_PIXEL_COUNT} pixels`,
-    );
   }
 
   return withPage(document, pageIndex, (pageAddress) => {

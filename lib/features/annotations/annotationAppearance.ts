@@ -1,12 +1,12 @@
 import type { Annotation } from '@/lib/model/annotation';
 import {
-  clampNumber,
-  createRectFromCorners,
+  centerRect,
+  clipRectToPage,
+  uniteRects,
   type PagePoint,
   type PageRect,
   type PageSize,
   type Rotation,
-  uniteRects,
 } from '@/lib/model/geometry';
 
 // How annotations look on screen, in exported PDFs and in exported images. Lengths are fractions
@@ -33,21 +33,8 @@ export function getPageExtent(length: number, size: PageSize): Pick<PageRect, 'w
   return { w: Math.min(1, lengthPt / size.widthPt), h: Math.min(1, lengthPt / size.heightPt) };
 }
 
-export function clipRectToPage({ x, y, w, h }: PageRect): PageRect {
-  return createRectFromCorners(
-    { x: clampNumber(x, 0, 1), y: clampNumber(y, 0, 1) },
-    { x: clampNumber(x + w, 0, 1), y: clampNumber(y + h, 0, 1) },
-  );
-}
-
 export function getNoteRect(center: PagePoint, pageSize: PageSize): PageRect {
-  const { w, h } = getPageExtent(NOTE_DIAMETER, pageSize);
-  return {
-    x: clampNumber(center.x - w / 2, 0, 1 - w),
-    y: clampNumber(center.y - h / 2, 0, 1 - h),
-    w,
-    h,
-  };
+  return centerRect(getPageExtent(NOTE_DIAMETER, pageSize), center);
 }
 
 /** Returns the stroke along the baseline side of a line whose text is turned by `textRotation`. */

@@ -1,7 +1,5 @@
 import type { Annotation } from '@/lib/model/annotation';
-import { hasIntersection, type PagePoint } from '@/lib/model/geometry';
-
-import { inflateRect } from './snapMark';
+import { hasIntersection, inflateRect, type PagePoint } from '@/lib/model/geometry';
 
 const TAP_TOLERANCES = [0, 0.015];
 

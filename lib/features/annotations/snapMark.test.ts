@@ -1,3 +1,4 @@
+import { getRectCenter } from '@/lib/model/geometry';
 import { createTestContext, openTextPdf } from '@/tests/support/testLibrary';
 
 import { getMarkRects } from './annotationAppearance';
@@ -15,10 +16,8 @@ async function loadPage(pageOptions = {}) {
   return { pageSize, lines: await loadTextLines(pdfEngine, handle, 0, pageSize) };
 }
 
-const getCenter = ({ x, y, w, h }) => ({ x: x + w / 2, y: y + h / 2 });
-
 function getWordCenter({ lines }, word) {
-  return getCenter(
+  return getRectCenter(
     lines.flatMap(({ words }) => words).find(({ text }) => text.trim() === word).rect,
   );
 }
@@ -66,7 +65,7 @@ test.each([
   const page = await loadPage({ rotation });
   const underline = dragBetweenWords('underline', page, 'beta', 'beta');
 
-  const strokeCenter = getCenter(getMarkRects(underline, page.pageSize)[0]);
+  const strokeCenter = getRectCenter(getMarkRects(underline, page.pageSize)[0]);
 
   const wordCenter = getWordCenter(page, 'beta');
   const getDirection = (distance) => (Math.abs(distance) < 1e-6 ? 0 : Math.sign(distance));

@@ -1,20 +1,18 @@
 import {
+  clipRectToPage,
   createRectFromCorners,
   hasIntersection,
+  inflateRect,
+  isSideways,
+  uniteRects,
   type PagePoint,
   type PageRect,
   type PageSize,
   type Rotation,
-  uniteRects,
 } from '@/lib/model/geometry';
 
-import {
-  clipRectToPage,
-  getPageExtent,
-  getUnderlineRect,
-  type MarkGeometry,
-} from './annotationAppearance';
-import { isVertical, type TextLine } from './textLines';
+import { getPageExtent, getUnderlineRect, type MarkGeometry } from './annotationAppearance';
+import type { TextLine } from './textLines';
 
 // Fractions of the page's long side.
 const SNAP_DISTANCE = 0.008;
@@ -36,15 +34,10 @@ interface LocatedWord {
   rect: PageRect;
 }
 
-export function inflateRect(rect: PageRect, margin: Pick<PageRect, 'w' | 'h'>): PageRect {
-  const { x, y, w, h } = rect;
-  return { x: x - margin.w, y: y - margin.h, w: w + 2 * margin.w, h: h + 2 * margin.h };
-}
-
 function getDistancePt({ line, rect }: LocatedWord, point: PagePoint, size: PageSize): number {
   const x = Math.max(rect.x - point.x, point.x - rect.x - rect.w, 0) * size.widthPt;
   const y = Math.max(rect.y - point.y, point.y - rect.y - rect.h, 0) * size.heightPt;
-  return isVertical(line.rotation) ? x + y * ALONG_LINE_WEIGHT : y + x * ALONG_LINE_WEIGHT;
+  return isSideways(line.rotation) ? x + y * ALONG_LINE_WEIGHT : y + x * ALONG_LINE_WEIGHT;
 }
 
 function findNearestWord(words: LocatedWord[], point: PagePoint, size: PageSize): LocatedWord {

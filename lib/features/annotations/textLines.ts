@@ -1,19 +1,25 @@
 import { hasErrorCode } from '@/lib/model/errors';
 import {
+  getRectCenter,
   hasIntersection,
+  isSideways,
+  uniteRects,
   type PageRect,
   type PageSize,
   type Rotation,
-  uniteRects,
 } from '@/lib/model/geometry';
 import type { PageCharacters, PdfEngine } from '@/lib/services/pdfEngine';
-import { LINE_END_HYPHENS, UNSPACED_LETTERS } from '@/lib/text/characterClasses';
+import {
+  LINE_END_HYPHENS,
+  RIGHT_TO_LEFT_BLOCKS,
+  UNSPACED_LETTERS,
+} from '@/lib/text/characterClasses';
 import { getLineRects } from '@/lib/text/getLineRects';
 
 const LINE = new RegExp(`[^\\r\\n${LINE_END_HYPHENS}]+[${LINE_END_HYPHENS}]?`, 'g');
 const WORD = new RegExp(`[${UNSPACED_LETTERS}]\\s*|[^\\s${UNSPACED_LETTERS}]+\\s*`, 'g');
 const LINE_END_HYPHEN = new RegExp(`[${LINE_END_HYPHENS}]`);
-const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+const RIGHT_TO_LEFT_LETTER = new RegExp(`[${RIGHT_TO_LEFT_BLOCKS}]`);
 
 export interface TextWord {
   /** With the spaces that follow it. */
@@ -27,10 +33,6 @@ export interface TextLine {
   rect: PageRect;
   /** The clockwise rotation of the text on the displayed page. */
   rotation: Rotation;
-}
-
-export function isVertical(rotation: Rotation): boolean {
-  return rotation === 90 || rotation === 270;
 }
 
 /** Derives the rotation from the direction in which the characters `start` to `end` advance. */
@@ -71,7 +73,7 @@ export function splitTextLines(characters: PageCharacters, pageSize: PageSize): 
 
     const rect = words.map((word) => word.rect).reduce(uniteRects);
     const rotation = getTextRotation(characters, lineStart, lineStart + lineText.length, pageSize);
-    const thickness = isVertical(rotation) ? { x: rect.x, w: rect.w } : { y: rect.y, h: rect.h };
+    const thickness = isSideways(rotation) ? { x: rect.x, w: rect.w } : { y: rect.y, h: rect.h };
     for (const word of words) word.rect = { ...word.rect, ...thickness };
     return [{ words, rect, rotation }];
   });
@@ -94,8 +96,8 @@ export async function loadTextLines(
 
 /** Returns the words whose centres lie in one of `rects`. */
 export function getTextInRects(lines: TextLine[], rects: PageRect[]): string {
-  const isInRects = ({ rect: { x, y, w, h } }: TextWord): boolean =>
-    rects.some((rect) => hasIntersection(rect, { x: x + w / 2, y: y + h / 2, w: 0, h: 0 }));
+  const isInRects = (word: TextWord): boolean =>
+    rects.some((rect) => hasIntersection(rect, { ...getRectCenter(word.rect), w: 0, h: 0 }));
   return lines
     .map(({ words }) => words.filter(isInRects).map(({ text }) => text))
     .map((texts) => texts.join('').trim())

@@ -28,11 +28,11 @@ export async function compressDocument(
     return createDerivedDocument(context, source, 'compress', null);
   }
   return createDerivedDocument(context, source, 'compress', (pdf, directory) =>
-    shrinkImages(context, source, pdf, directory, targetBytes),
+    compressImages(context, source, pdf, directory, targetBytes),
   );
 }
 
-async function shrinkImages(
+async function compressImages(
   context: JobContext,
   source: OpenDocument,
   pdf: PdfFile,

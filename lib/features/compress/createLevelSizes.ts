@@ -12,7 +12,7 @@ export function createLevelSizes(
   pageCount: number,
   control: JobControl,
 ): LevelSizes {
-  const samples = pickSamples(images);
+  const samples = selectSamples(images);
   return {
     async estimateSize(level) {
       let ratioSum = 0;
@@ -34,7 +34,7 @@ export function createLevelSizes(
 }
 
 /** Picks at even steps through the images' bytes, so that each sample stands for an equal share. */
-function pickSamples(images: LargeImage[]): LargeImage[] {
+function selectSamples(images: LargeImage[]): LargeImage[] {
   const stepBytes = sumImageSizes(images) / SAMPLE_COUNT;
   const samples: LargeImage[] = [];
   let endOffset = 0;

@@ -21,7 +21,7 @@ export interface LargeImage extends PdfImage {
   isResizable: boolean;
 }
 
-/** Icons and rules: JPEG would blur them and save next to nothing. */
+/** Icons and rules: JPEG would blur them and save few bytes. */
 const MIN_IMAGE_SIZE_BYTES = 8000;
 
 /** Lists the images worth re-encoding, in the pages and their forms, patterns and annotations. */
@@ -60,13 +60,13 @@ export async function findLargeImages(pdf: PdfFile, control: JobControl): Promis
         heightPx: getNumber(stream.dict, 'Height') ?? 0,
         isResizable: !hasMatte(stream.dict),
       };
-      if (isWorthEncoding(image)) images.push(image);
+      if (shouldReencode(image)) images.push(image);
     }
   }
   return images;
 }
 
-function isWorthEncoding(image: LargeImage): boolean {
+function shouldReencode(image: LargeImage): boolean {
   const { stream } = image;
   const { dict } = stream;
   const isBilevel =

@@ -46,18 +46,18 @@ export async function withImageEncoder<Result>(
   await writePdf(await createImagesPdf(context, pdf, images), fileStore, path, context);
   const indexByImage = new Map(images.map((image, index) => [image, index]));
 
-  function getPath(image: LargeImage, level: CompressionLevel): string {
+  function getJpegPath(image: LargeImage, level: CompressionLevel): string {
     return `${directory}/${indexByImage.get(image)}-${level.dpi}.jpg`;
   }
 
-  function isSmaller(image: LargeImage, jpegPath: string): boolean {
+  function isSmallerThanOriginal(image: LargeImage, jpegPath: string): boolean {
     return fileStore.getFileSize(jpegPath) < image.stream.getContentsSize() * MAX_SIZE_RATIO;
   }
 
   return withVerifiedOutput(context, { path, password: null, pageCount: images.length }, (file) =>
     callback({
       async measureImage(image, level) {
-        const outputPath = getPath(image, level);
+        const outputPath = getJpegPath(image, level);
         if (!fileStore.hasFile(outputPath)) {
           const { widthPx, heightPx } = image.isResizable ? getCompressedSize(image, level) : image;
           await pdfEngine.renderPage(file.handle, indexByImage.get(image) ?? -1, {
@@ -67,13 +67,13 @@ export async function withImageEncoder<Result>(
             pageHeightPx: heightPx,
           });
         }
-        return isSmaller(image, outputPath)
+        return isSmallerThanOriginal(image, outputPath)
           ? fileStore.getFileSize(outputPath)
           : image.stream.getContentsSize();
       },
       replaceImage(image, level) {
-        const jpegPath = getPath(image, level);
-        if (!isSmaller(image, jpegPath)) return;
+        const jpegPath = getJpegPath(image, level);
+        if (!isSmallerThanOriginal(image, jpegPath)) return;
         const { ref } = embedJpegFile(
           pdf,
           fileStore,

@@ -11,6 +11,7 @@ import { createFormXObject } from '@/lib/pdf/formXObject';
 import { type Box, formatNumbers, multiplyMatrices, transformPoint } from '@/lib/pdf/matrix';
 import type { DictLiteral } from '@/lib/pdf/objects';
 import { getRectMatrix, type PageGeometry, toUserSpaceBox } from '@/lib/pdf/pageGeometry';
+import { parseColor } from '@/lib/pdf/parseColor';
 import type { PdfFile } from '@/lib/pdf/pdfFile';
 
 const PRINT_FLAG = 4;
@@ -39,11 +40,6 @@ const QUAD_CORNERS_BY_ROTATION: Record<Rotation, Corner[]> = {
   180: [BOTTOM_RIGHT, BOTTOM_LEFT, TOP_RIGHT, TOP_LEFT],
   270: [BOTTOM_LEFT, TOP_LEFT, BOTTOM_RIGHT, TOP_RIGHT],
 };
-
-/** Converts `#RRGGBB` to components in 0-1. */
-function parseColor(color: string): number[] {
-  return [1, 3, 5].map((offset) => parseInt(color.slice(offset, offset + 2), 16) / 255);
-}
 
 function formatFill(color: string, path: string): string {
   return `${formatNumbers(parseColor(color))} rg ${path} f`;

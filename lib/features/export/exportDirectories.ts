@@ -1,26 +1,18 @@
 import type { OpenDocument } from '@/lib/documents/openDocument';
-import { createDocumentCacheDirectory } from '@/lib/documents/temporaryFiles';
+import {
+  createDocumentCacheDirectory,
+  createUniqueDirectory,
+  withTemporaryDirectory,
+} from '@/lib/documents/temporaryFiles';
 import type { Services } from '@/lib/services/services';
 
-/** Creates a directory that is deleted, at the latest, when `source` closes. */
-function createPlaintextDirectory(services: Services, source: OpenDocument): string {
-  const directory = `${source.renderDirectory}/${services.createUuid()}`;
-  services.fileStore.createDirectory(directory);
-  return directory;
-}
-
-/** Passes a new directory for decrypted content to `callback`, and deletes it afterwards. */
-export async function withPlaintextDirectory<Result>(
+/** Like `withTemporaryDirectory`, for decrypted content: closing `source` deletes it too. */
+export function withPlaintextDirectory<Result>(
   services: Services,
   source: OpenDocument,
   callback: (directory: string) => Promise<Result>,
 ): Promise<Result> {
-  const directory = createPlaintextDirectory(services, source);
-  try {
-    return await callback(directory);
-  } finally {
-    services.fileStore.deletePath(directory);
-  }
+  return withTemporaryDirectory(services, callback, source.renderDirectory);
 }
 
 /**
@@ -33,6 +25,6 @@ export function createOutputDirectory(
   protectedSource: OpenDocument | null,
 ): string {
   return protectedSource
-    ? createPlaintextDirectory(services, protectedSource)
+    ? createUniqueDirectory(services, protectedSource.renderDirectory)
     : createDocumentCacheDirectory(services, documentId);
 }

@@ -3,7 +3,7 @@ import type { OpenDocument } from '@/lib/documents/openDocument';
 import { encryptOutput, withVerifiedOutput } from '@/lib/documents/outputFile';
 import { writeEditedCopy } from '@/lib/documents/writeEditedCopy';
 import { arrangePages, selectPages } from '@/lib/features/pages/arrangePages';
-import type { PageListItem } from '@/lib/features/pages/pageList';
+import { listSourcePages } from '@/lib/features/pages/pageList';
 import type { Annotation } from '@/lib/model/annotation';
 import { hasCertificateSignature } from '@/lib/pdf/hasCertificateSignature';
 import type { PdfFile } from '@/lib/pdf/pdfFile';
@@ -11,7 +11,7 @@ import type { PdfFile } from '@/lib/pdf/pdfFile';
 import { addAnnotations } from './addAnnotations';
 import { CertificateSignatureError } from './certificateSignatureError';
 import { withPlaintextDirectory } from './exportDirectories';
-import { countPages, type ExportRequest, listPageIndexes } from './exportRequest';
+import { countPages, type ExportRequest } from './exportRequest';
 
 /** Writes the requested pages and `annotations` to `outputPath`, with the source's password. */
 export async function writePdfExport(
@@ -27,9 +27,7 @@ export async function writePdfExport(
     }
     await addAnnotations(pdf, annotations, context);
     if (countPages(request) === source.pageCount) return;
-    const pageList = listPageIndexes(request).map((pageIndex): PageListItem => {
-      return { source, pageIndex, rotation: 0 };
-    });
+    const pageList = listSourcePages(source).slice(request.pageFrom - 1, request.pageTo);
     await arrangePages(await selectPages(source, pdf, pageList, context), [], pageList, context);
   }
 

@@ -1,3 +1,4 @@
+import { assertPageCountWithinLimit } from '@/lib/documents/assertLimits';
 import type { JobContext } from '@/lib/documents/context';
 import { hasSearchableText } from '@/lib/documents/hasSearchableText';
 import { openPdfFile, withOpenPdfFile, type OpenPdfFile } from '@/lib/documents/openPdfFile';
@@ -6,12 +7,11 @@ import { withTemporaryDirectory } from '@/lib/documents/temporaryFiles';
 import type { Document } from '@/lib/model/document';
 import { AppError, hasErrorCode } from '@/lib/model/errors';
 import { startStage } from '@/lib/model/job';
-import { MAX_PAGE_COUNT } from '@/lib/model/limits';
 import type { ExternalFile } from '@/lib/services/fileStore';
 
 import { copyExternalFile } from './copyExternalFile';
 
-/** Asks the user for the password. Resolves with null when they give up. */
+/** Asks the user for the password. Resolves with null when they cancel. */
 export type RequestPassword = (request: { wasIncorrect: boolean }) => Promise<string | null>;
 
 async function unlockFile(
@@ -31,13 +31,6 @@ async function unlockFile(
   }
 }
 
-function assertPageCount(pageCount: number): void {
-  if (pageCount === 0) throw new AppError('Corrupt', 'pageCount is 0');
-  if (pageCount > MAX_PAGE_COUNT) {
-    throw new AppError('FileTooLarge', `pageCount ${pageCount} is above ${MAX_PAGE_COUNT}`);
-  }
-}
-
 /** Copies a PDF into the library, byte for byte. The source is only read. */
 export async function importPdf(
   context: JobContext,
@@ -52,7 +45,8 @@ export async function importPdf(
       context.services.pdfEngine,
       await unlockFile(context, path, requestPassword),
       async (file) => {
-        assertPageCount(file.pageCount);
+        if (file.pageCount === 0) throw new AppError('Corrupt', 'pageCount is 0');
+        assertPageCountWithinLimit(file.pageCount);
         return storeDocument(context, {
           file,
           title: source.name.replace(/\.pdf$/i, ''),

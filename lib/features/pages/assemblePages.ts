@@ -1,11 +1,13 @@
+import {
+  assertFileSizeWithinLimit,
+  assertPageCountWithinLimit,
+} from '@/lib/documents/assertLimits';
 import type { JobContext } from '@/lib/documents/context';
 import { createDerivedDocument } from '@/lib/documents/createDerivedDocument';
 import { assertFileExists, type OpenDocument } from '@/lib/documents/openDocument';
 import { withSourcePdf } from '@/lib/documents/withSourcePdf';
 import type { Document } from '@/lib/model/document';
-import { AppError } from '@/lib/model/errors';
 import { startStage } from '@/lib/model/job';
-import { MAX_FILE_SIZE_BYTES, MAX_PAGE_COUNT } from '@/lib/model/limits';
 
 import { arrangePages, selectPages, type PageSelection } from './arrangePages';
 import { moveAnnotations } from './moveAnnotations';
@@ -22,8 +24,9 @@ export async function assemblePages(
   const listedSources = [...new Set(pageList.map((item) => item.source))];
   const mergedSources = listedSources.filter((listedSource) => listedSource !== source);
   await startStage(context, 'preparing');
-  assertPageCount(pageList.length);
-  assertFileSize(getWholeSourcesSize(listedSources, pageList));
+  if (pageList.length === 0) throw new RangeError('pageList is empty');
+  assertPageCountWithinLimit(pageList.length);
+  assertFileSizeWithinLimit(getWholeSourcesSize(listedSources, pageList));
   for (const { document } of mergedSources) assertFileExists(fileStore, document);
   const annotations = await moveAnnotations(context, pageList);
 
@@ -39,7 +42,7 @@ export async function assemblePages(
       {
         annotations,
         mergedSources,
-        verifyOutput: async ({ path }) => assertFileSize(fileStore.getFileSize(path)),
+        verifyOutput: async ({ path }) => assertFileSizeWithinLimit(fileStore.getFileSize(path)),
       },
     ),
   );
@@ -66,17 +69,4 @@ function getWholeSourcesSize(sources: OpenDocument[], pageList: PageListItem[]):
   return sources
     .filter((source) => getUsedPageIndexes(pageList, source).size === source.pageCount)
     .reduce((sizeBytes, { document }) => sizeBytes + document.sizeBytes, 0);
-}
-
-function assertPageCount(pageCount: number): void {
-  if (pageCount === 0) throw new RangeError('pageList is empty');
-  if (pageCount > MAX_PAGE_COUNT) {
-    throw new AppError('FileTooLarge', `pageCount ${pageCount} exceeds ${MAX_PAGE_COUNT}`);
-  }
-}
-
-function assertFileSize(sizeBytes: number): void {
-  if (sizeBytes > MAX_FILE_SIZE_BYTES) {
-    throw new AppError('FileTooLarge', `sizeBytes ${sizeBytes} exceeds ${MAX_FILE_SIZE_BYTES}`);
-  }
 }

@@ -1,6 +1,6 @@
 import type { LibraryContext } from '@/lib/documents/context';
 import type { Annotation } from '@/lib/model/annotation';
-import type { PageRect, Rotation } from '@/lib/model/geometry';
+import { rotateRect } from '@/lib/model/geometry';
 
 import type { PageListItem } from './pageList';
 
@@ -28,17 +28,4 @@ export async function moveAnnotations(
 
 function getPageKey(documentId: string, pageIndex: number): string {
   return `${documentId}/${pageIndex}`;
-}
-
-function rotateRect({ x, y, w, h }: PageRect, rotation: Rotation): PageRect {
-  switch (rotation) {
-    case 0:
-      return { x, y, w, h };
-    case 90:
-      return { x: 1 - y - h, y: x, w: h, h: w };
-    case 180:
-      return { x: 1 - x - w, y: 1 - y - h, w, h };
-    case 270:
-      return { x: y, y: 1 - x - w, w: h, h: w };
-  }
 }

@@ -15,3 +15,12 @@ export interface PageListItem {
 export function getUsedPageIndexes(pageList: PageListItem[], source: OpenDocument): Set<number> {
   return new Set(pageList.filter((item) => item.source === source).map((item) => item.pageIndex));
 }
+
+/** Returns every page of `source`, in order and not rotated. */
+export function listSourcePages(source: OpenDocument): PageListItem[] {
+  return Array.from({ length: source.pageCount }, (_, pageIndex) => ({
+    source,
+    pageIndex,
+    rotation: 0,
+  }));
+}

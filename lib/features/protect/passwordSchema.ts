@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { MAX_PASSWORD_BYTE_COUNT, preparePassword } from '@/lib/documents/password';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '@/lib/model/limits';
+import { RIGHT_TO_LEFT_BLOCKS } from '@/lib/text/characterClasses';
 
 // Revision 6 hashes the first 127 bytes of a password's SASLprep form (RFC 4013), but many readers
 // hash it as typed. These rules accept only passwords for which both give the same bytes.
@@ -12,14 +13,14 @@ const EMOJI_CHARACTER = /[\u{10000}-\u{10FFFF}]|[\uFE00-\uFE0F]/u;
 const INVISIBLE_CHARACTER = /[\p{Cc}\p{Cf}\p{Zl}\p{Zp}]|\u034F|[\u180B-\u180D]/u;
 /** The other characters that SASLprep prohibits or replaces, and that NFKC leaves as they are. */
 const PROHIBITED_CHARACTER = /[\p{Co}\p{Cs}\p{Cn}\u1680\u1806\u2FF0-\u2FFB\uFFFC\uFFFD]/u;
-const RIGHT_TO_LEFT_BLOCK = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/u;
+const RIGHT_TO_LEFT_CHARACTER = new RegExp(`[${RIGHT_TO_LEFT_BLOCKS}]`);
 
 function listLetters(text: string): string[] {
   return text.match(/\p{L}/gu) ?? [];
 }
 
 function countRightToLeftLetters(text: string): number {
-  return listLetters(text).filter((letter) => RIGHT_TO_LEFT_BLOCK.test(letter)).length;
+  return listLetters(text).filter((letter) => RIGHT_TO_LEFT_CHARACTER.test(letter)).length;
 }
 
 function hasOneDirection(password: string): boolean {

@@ -1,6 +1,7 @@
 import {
-  clampNumber,
-  createRectFromCorners,
+  clipRectToPage,
+  EMPTY_RECT,
+  inflateRect,
   type PageRect,
   type PageSize,
 } from '@/lib/model/geometry';
@@ -15,7 +16,6 @@ import { findTermMatches } from './termSearch';
 const EXACT_PADDING_RATIO = 0.2;
 /** The boxes of an OCR layer often start at the baseline, and omit the descenders. */
 const APPROXIMATE_PADDING_RATIO = 0.25;
-const EMPTY_RECT: PageRect = { x: 0, y: 0, w: 0, h: 0 };
 const WORD_CHARACTER_PATTERN = new RegExp(`[^\\s${UNSPACED_LETTERS}]`);
 const DIGIT_BY_LOOKALIKE: Record<string, string> = {
   O: '0',
@@ -31,14 +31,8 @@ const DIGIT_BY_LOOKALIKE: Record<string, string> = {
 export function padRect(rect: PageRect, pageSize: PageSize, paddingRatio: number): PageRect {
   // The shorter side is the line's height, also when the text runs vertically.
   const paddingPt = Math.min(rect.w * pageSize.widthPt, rect.h * pageSize.heightPt) * paddingRatio;
-  const paddingX = paddingPt / pageSize.widthPt;
-  const paddingY = paddingPt / pageSize.heightPt;
-  return createRectFromCorners(
-    { x: clampNumber(rect.x - paddingX, 0, 1), y: clampNumber(rect.y - paddingY, 0, 1) },
-    {
-      x: clampNumber(rect.x + rect.w + paddingX, 0, 1),
-      y: clampNumber(rect.y + rect.h + paddingY, 0, 1),
-    },
+  return clipRectToPage(
+    inflateRect(rect, { w: paddingPt / pageSize.widthPt, h: paddingPt / pageSize.heightPt }),
   );
 }
 

@@ -1,7 +1,7 @@
-import { createRectAround, thickenSwipe } from './markRects';
+import { createRectAround, convertDragToMarkRect } from './markRects';
 
-test('thickenSwipe gives a horizontal swipe the height of a line', () => {
-  expect(thickenSwipe({ x: 0.2, y: 0.5, w: 0.4, h: 0 }).h).toBe(0.018);
+test('convertDragToMarkRect gives a horizontal swipe the height of a line', () => {
+  expect(convertDragToMarkRect({ x: 0.2, y: 0.5, w: 0.4, h: 0 }).h).toBe(0.018);
 });
 
 test('createRectAround keeps the rectangle on the page', () => {

@@ -1,4 +1,4 @@
-import { clampNumber, type PagePoint, type PageRect } from '@/lib/model/geometry';
+import { centerRect, getRectCenter, type PagePoint, type PageRect } from '@/lib/model/geometry';
 
 /** Of the page's height: about one line of 11 pt text. */
 const LINE_HEIGHT = 0.018;
@@ -14,19 +14,12 @@ export function createRectAround(
   w = DEFAULT_WIDTH,
   h = DEFAULT_HEIGHT,
 ): PageRect {
-  return {
-    x: clampNumber(center.x - w / 2, 0, 1 - w),
-    y: clampNumber(center.y - h / 2, 0, 1 - h),
-    w,
-    h,
-  };
+  return centerRect({ w, h }, center);
 }
 
 /** Turns a swipe along a line of text into a mark that covers the line. */
-export function thickenSwipe({ x, y, w, h }: PageRect): PageRect {
-  return createRectAround(
-    { x: x + w / 2, y: y + h / 2 },
-    Math.max(w, MIN_WIDTH),
-    h < MAX_SWIPE_HEIGHT ? LINE_HEIGHT : h,
-  );
+export function convertDragToMarkRect(rect: PageRect): PageRect {
+  const w = Math.max(rect.w, MIN_WIDTH);
+  const h = rect.h < MAX_SWIPE_HEIGHT ? LINE_HEIGHT : rect.h;
+  return centerRect({ w, h }, getRectCenter(rect));
 }

@@ -2,10 +2,9 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import { decodeRaster, drawRaster, encodeRaster, withRaster } from '@/lib/graphics/raster';
 import type { PageRect, PixelSize } from '@/lib/model/geometry';
+import { roundRectOutwards } from '@/lib/model/pixelSize';
 import type { Graphics } from '@/lib/services/graphics';
 import type { JobContext } from '@/lib/documents/context';
-
-import { roundRectOutwards } from './rasterGeometry';
 
 const JPG_QUALITY = 90;
 /** JPEG blurs an edge over a few pixels. The margin keeps that blur outside the marked area. */

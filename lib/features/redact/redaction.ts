@@ -36,7 +36,3 @@ export function groupRectsByPage(marks: RedactionMark[]): Map<number, PageRect[]
   }
   return rectsByPage;
 }
-
-export function hasArea(rect: PageRect): boolean {
-  return rect.w > 0 && rect.h > 0;
-}

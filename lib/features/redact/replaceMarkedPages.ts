@@ -1,6 +1,8 @@
 import { PDFName, PDFNumber } from 'pdf-lib';
 
 import type { JobContext } from '@/lib/documents/context';
+import { getPageRasterSize } from '@/lib/documents/getPageRasterSize';
+import { hasArea } from '@/lib/model/geometry';
 import { startPage } from '@/lib/model/job';
 import { embedJpegFile } from '@/lib/pdf/images/embedJpeg';
 import { createImagePage } from '@/lib/pdf/images/imagePage';
@@ -9,9 +11,8 @@ import { getPageGeometry } from '@/lib/pdf/pageGeometry';
 import { getPage, type PdfFile } from '@/lib/pdf/pdfFile';
 
 import { findPagesSharingContent } from './findPagesSharingContent';
-import { getRedactionRasterSize } from './rasterGeometry';
 import { rasterizePage, type PageRaster } from './rasterizePage';
-import { groupRectsByPage, hasArea, type RedactionMark } from './redaction';
+import { groupRectsByPage, type RedactionMark } from './redaction';
 
 /**
  * Replaces each marked page with an image of it, under the page's own reference, so that links
@@ -36,7 +37,7 @@ export async function replaceMarkedPages(
     const geometry = getPageGeometry(page);
     const userUnit = getNumber(page.node, 'UserUnit') ?? 1;
     const scale = Math.max(1, userUnit);
-    const size = getRedactionRasterSize({
+    const size = getPageRasterSize({
       widthPt: geometry.widthPt * scale,
       heightPt: geometry.heightPt * scale,
     });

@@ -8,7 +8,8 @@ import { decodeRaster, drawRaster, withRaster } from '@/lib/graphics/raster';
 import { AppError } from '@/lib/model/errors';
 import { uniteRects, type PixelRect } from '@/lib/model/geometry';
 
-import { roundRectOutwards } from './rasterGeometry';
+import { startPage } from '@/lib/model/job';
+import { roundRectOutwards } from '@/lib/model/pixelSize';
 import type { PageRaster } from './rasterizePage';
 import type { RedactionTerm } from './redaction';
 import { containsAnyTerm } from './termSearch';
@@ -103,12 +104,7 @@ export function verifyRedaction(
         .map((term) => term.text);
       if (!raster && forbiddenTerms.length === 0) continue;
 
-      context.reportProgress({
-        stage: 'verifying',
-        completedCount: pageIndex,
-        totalCount: pageCount,
-      });
-      await context.yieldControl();
+      await startPage(context, pageIndex, pageCount, 'verifying');
       const text = await readPageText(pdfEngine, handle, pageIndex);
       if (containsAnyTerm(text, forbiddenTerms)) {
         throw createVerificationError(pageIndex, 'contains a searched term');

@@ -2,6 +2,7 @@ import type { PDFRef } from 'pdf-lib';
 
 import { createFormXObject } from '@/lib/pdf/formXObject';
 import { formatNumbers } from '@/lib/pdf/matrix';
+import { parseColor } from '@/lib/pdf/parseColor';
 import type { PdfFile } from '@/lib/pdf/pdfFile';
 
 import { getStrokeBounds, smoothStroke, type Stroke, STROKE_WIDTH } from './strokes';
@@ -9,7 +10,7 @@ import { getStrokeBounds, smoothStroke, type Stroke, STROKE_WIDTH } from './stro
 /** Returns a form XObject that fills the unit square with the strokes, as vectors. */
 export function embedStrokes(pdf: PdfFile, strokes: Stroke[], color: string): PDFRef {
   const { left, top, width, height } = getStrokeBounds(strokes);
-  const components = [1, 3, 5].map((index) => parseInt(color.slice(index, index + 2), 16) / 255);
+
   const paths = strokes.map((stroke) => {
     const { start, curves } = smoothStroke(stroke);
     const curveOperators = curves.map((curve) => `${curve.join(' ')} c`);
@@ -22,7 +23,7 @@ export function embedStrokes(pdf: PdfFile, strokes: Stroke[], color: string): PD
     // Pad units have their y axis downwards. These factors are too small for formatNumbers.
     `${(1 / width).toFixed(8)} 0 0 ${(-1 / height).toFixed(8)} 0 1 cm`,
     `${formatNumbers([1, 0, 0, 1, -left, -top])} cm`,
-    `${formatNumbers(components)} RG ${STROKE_WIDTH} w 1 J 1 j`,
+    `${formatNumbers(parseColor(color))} RG ${STROKE_WIDTH} w 1 J 1 j`,
     ...paths,
   ];
   return createFormXObject(pdf, content.join('\n'), [0, 0, 1, 1]);

@@ -1,6 +1,7 @@
 import { LAYOUT_FONT_SIZE_PX } from '@/lib/graphics/textImage';
 import {
-  clampNumber,
+  centerRect,
+  getRectCenter,
   hasIntersection,
   type PagePoint,
   type PageRect,
@@ -23,20 +24,6 @@ const MAX_INITIAL_SIZE_BY_ROLE: Record<MarkRole, PageSize> = {
   tick: { widthPt: 18, heightPt: 18 },
 };
 const MARK_GAP = 0.02;
-
-/** Returns the rectangle of the size of `rect` that is nearest to `center` within the page. */
-export function centerRect({ w, h }: Pick<PageRect, 'w' | 'h'>, center: PagePoint): PageRect {
-  return {
-    x: clampNumber(center.x - w / 2, 0, 1 - w),
-    y: clampNumber(center.y - h / 2, 0, 1 - h),
-    w,
-    h,
-  };
-}
-
-function getRectCenter({ x, y, w, h }: PageRect): PagePoint {
-  return { x: x + w / 2, y: y + h / 2 };
-}
 
 /** Returns the largest rectangle with the aspect ratio of `markSize` that is centred in `rect`. */
 export function fitMarkRect(markSize: PixelSize, rect: PageRect, pageSize: PageSize): PageRect {
@@ -84,7 +71,7 @@ export function avoidOverlap(rect: PageRect, occupiedRects: PageRect[]): PageRec
   return freeRect ?? rect;
 }
 
-/** Returns the rectangle in which `mark` takes the place of `previousMark`. */
+/** Returns the rectangle in which `mark` replaces `previousMark`. */
 export function getReplacementRect(
   previousMark: SignatureMark,
   mark: SignatureMark,

@@ -54,7 +54,7 @@ async function renderPlacements(
   return renderedPlacements;
 }
 
-function checkPlacements(placements: SignaturePlacement[], pageCount: number): void {
+function assertValidPlacements(placements: SignaturePlacement[], pageCount: number): void {
   if (placements.length === 0) throw new RangeError('placements is empty');
   for (const { pageIndex, rect } of placements) {
     if (!Number.isInteger(pageIndex) || pageIndex < 0 || pageIndex >= pageCount) {
@@ -69,7 +69,7 @@ export async function signDocument(
   source: OpenDocument,
   placements: SignaturePlacement[],
 ): Promise<Document> {
-  checkPlacements(placements, source.document.pageCount);
+  assertValidPlacements(placements, source.document.pageCount);
   return createDerivedDocument(context, source, 'sign', async (pdf) => {
     await drawPlacements(pdf, context, await renderPlacements(context, pdf, placements));
   });

@@ -1,10 +1,11 @@
-import type { PageRect, PageSize, PixelRect, PixelSize } from '@/lib/model/geometry';
+import type { PageRect, PageSize, PixelSize } from '@/lib/model/geometry';
 import { FULL_PAGE_RECT } from '@/lib/model/geometry';
 import {
   getPixelSizeAtDpi,
   limitLongSide,
   limitPixelCount,
   POINTS_PER_INCH,
+  roundRectOutwards,
 } from '@/lib/model/pixelSize';
 import type { PdfEngine } from '@/lib/services/pdfEngine';
 
@@ -38,17 +39,6 @@ export function getPageImageSize(pageSize: PageSize, widthPx: number): PixelSize
   return limitPixelCount(size, MAX_PAGE_PIXEL_COUNT);
 }
 
-function getPixelRect(rect: PageRect, { widthPx, heightPx }: PixelSize): PixelRect {
-  const leftPx = Math.floor(rect.x * widthPx);
-  const topPx = Math.floor(rect.y * heightPx);
-  return {
-    leftPx,
-    topPx,
-    widthPx: Math.min(widthPx, Math.ceil((rect.x + rect.w) * widthPx)) - leftPx,
-    heightPx: Math.min(heightPx, Math.ceil((rect.y + rect.h) * heightPx)) - topPx,
-  };
-}
-
 export async function renderPageImage(
   pdfEngine: PdfEngine,
   handle: number,
@@ -59,7 +49,7 @@ export async function renderPageImage(
   const size = request.region
     ? getPixelSizeAtWidth(pageSize, request.widthPx)
     : getPageImageSize(pageSize, request.widthPx);
-  const region = getPixelRect(request.region ?? FULL_PAGE_RECT, size);
+  const region = roundRectOutwards(request.region ?? FULL_PAGE_RECT, size);
   await pdfEngine.renderPage(handle, request.pageIndex, {
     outputPath,
     encoding: { format: 'jpg', quality: JPG_QUALITY },

@@ -1,6 +1,7 @@
 import type { MaskedImage } from '@/lib/graphics/maskedImage';
 import type { PdfFile } from '@/lib/pdf/pdfFile';
 
+import { concatenateChunks } from '@/lib/pdf/streams/concatenateChunks';
 import { embedJpeg, type PdfImage } from './embedJpeg';
 
 const PNG_SIGNATURE_LENGTH = 8;
@@ -24,13 +25,7 @@ function extractPngData(pngBytes: Uint8Array): Uint8Array {
     }
     offset = dataEnd + CHUNK_CHECKSUM_LENGTH;
   }
-  const data = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
-  let dataLength = 0;
-  for (const chunk of chunks) {
-    data.set(chunk, dataLength);
-    dataLength += chunk.length;
-  }
-  return data;
+  return concatenateChunks(chunks);
 }
 
 export function embedMaskedImage(pdf: PdfFile, image: MaskedImage): PdfImage {

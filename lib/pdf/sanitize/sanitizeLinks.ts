@@ -1,45 +1,11 @@
-import {
-  PDFArray,
-  PDFDict,
-  PDFHexString,
-  PDFName,
-  PDFRef,
-  PDFString,
-  type PDFObject,
-} from 'pdf-lib';
+import { PDFDict, PDFName, PDFRef } from 'pdf-lib';
 
 import type { JobControl } from '@/lib/model/job';
-import { getDict, getDicts, getElements, getName, getText, getValue } from '@/lib/pdf/objects';
+import { getDestination, readNamedDestinations } from '@/lib/pdf/navigation/namedDestinations';
+import { getDict, getName, getText, getValue } from '@/lib/pdf/objects';
 import type { PdfFile } from '@/lib/pdf/pdfFile';
 
 import { deleteKeys } from './dictEntries';
-
-function decodeName(name: PDFObject | undefined): string | undefined {
-  const isName =
-    name instanceof PDFName || name instanceof PDFString || name instanceof PDFHexString;
-  return isName ? name.decodeText() : undefined;
-}
-
-async function readNamedDestinations(
-  { catalog }: PdfFile,
-  control: JobControl,
-): Promise<Map<string | undefined, PDFObject | undefined>> {
-  const destinationByName = new Map<string | undefined, PDFObject | undefined>();
-  for (const [name, destination] of getDict(catalog, 'Dests')?.entries() ?? []) {
-    destinationByName.set(decodeName(name), destination);
-  }
-  const nodes = new Set([getDict(getDict(catalog, 'Names'), 'Dests')]);
-  // The loop also visits the nodes that are added while it runs.
-  for (const node of nodes) {
-    for (const kid of getDicts(node, 'Kids')) nodes.add(kid);
-    const pairs = getElements(node, 'Names');
-    for (let index = 0; index < pairs.length; index += 2) {
-      await control.yieldControl();
-      destinationByName.set(decodeName(pairs[index]), pairs[index + 1]);
-    }
-  }
-  return destinationByName;
-}
 
 /**
  * Reduces the actions of `annotations` to web links and explicit destinations in `pdf.pages`. The
@@ -54,16 +20,7 @@ export async function sanitizeLinks(
   if (annotations.size === 0) return;
   const { context } = pdf;
   const pageRefs = new Set(pdf.pages.map((page) => page.ref));
-  const destinationByName = await readNamedDestinations(pdf, control);
-
-  function resolveDestination(value: PDFObject | undefined): PDFArray | null {
-    const name = decodeName(value);
-    const target = name === undefined ? value : context.lookup(destinationByName.get(name));
-    const destination = target instanceof PDFDict ? getValue(target, 'D') : target;
-    if (!(destination instanceof PDFArray)) return null;
-    const page = destination.get(0);
-    return page instanceof PDFRef && !pageRefs.has(page) ? null : destination;
-  }
+  const destinations = await readNamedDestinations(pdf.catalog, control);
 
   function createAction(annotation: PDFDict): PDFDict | null {
     const action = getDict(annotation, 'A');
@@ -71,10 +28,10 @@ export async function sanitizeLinks(
       const isKept = !isSensitive(decodePercentEscapes(getText(action, 'URI') ?? ''));
       return isKept ? context.obj({ S: 'URI', URI: getValue(action, 'URI') }) : null;
     }
-    const destination = resolveDestination(
-      getName(action, 'S') === 'GoTo' ? getValue(action, 'D') : getValue(annotation, 'Dest'),
-    );
-    return destination && context.obj({ S: 'GoTo', D: destination });
+    const destination = getDestination(annotation, destinations);
+    const page = destination?.get(0);
+    if (!destination || (page instanceof PDFRef && !pageRefs.has(page))) return null;
+    return context.obj({ S: 'GoTo', D: destination });
   }
 
   for (const annotation of annotations) {

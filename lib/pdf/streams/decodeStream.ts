@@ -12,6 +12,7 @@ import { AppError } from '@/lib/model/errors';
 import { assertWithinLimit } from '@/lib/pdf/limits';
 import { getElements } from '@/lib/pdf/objects';
 
+import { concatenateChunks } from './concatenateChunks';
 import { reversePredictor } from './reversePredictor';
 
 const Z_SYNC_FLUSH = 2;
@@ -58,7 +59,7 @@ export function* decodeStreamInSteps(stream: PDFStream): Generator<void, Uint8Ar
       assertWithinLimit('decodedSizeBytes', sizeBytes);
       if (chunks.push(chunk) % CHUNKS_PER_STEP === 0) yield;
     }
-    bytes = yield* reversePredictor(concatenateChunks(chunks, sizeBytes), parameters);
+    bytes = yield* reversePredictor(concatenateChunks(chunks), parameters);
   }
   return bytes;
 }
@@ -96,14 +97,4 @@ function* inflateChunks(bytes: Uint8Array): Generator<Uint8Array> {
 function* decodeChunks(stream: PDFRawStream): Generator<Uint8Array> {
   const decoder = decodePDFRawStream(stream);
   while (decoder.peekByte() !== -1) yield new Uint8Array(decoder.getBytes(OUTPUT_CHUNK_SIZE_BYTES));
-}
-
-function concatenateChunks(chunks: Uint8Array[], sizeBytes: number): Uint8Array {
-  const bytes = new Uint8Array(sizeBytes);
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }

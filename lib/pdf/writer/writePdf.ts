@@ -1,6 +1,6 @@
 import { PDFName } from 'pdf-lib';
 
-import type { JobControl } from '@/lib/model/job';
+import { startPage, type JobControl } from '@/lib/model/job';
 import type { PdfFile } from '@/lib/pdf/pdfFile';
 import type { FileStore } from '@/lib/services/fileStore';
 
@@ -43,8 +43,7 @@ async function writeDocument(
   const kids = pages.map((page) => `${page.number} 0 R`).join(' ');
   writer.writeObject(treeNumber, `<</Type/Pages/Count ${pages.length}/Kids[${kids}]>>`);
   for (const [index, page] of pages.entries()) {
-    control.reportProgress({ stage: 'writing', completedCount: index, totalCount: pages.length });
-    await control.yieldControl();
+    await startPage(control, index, pages.length, 'writing');
     const entries = writer.serializeEntries(page.node, PDFName.Parent);
     writer.writeObject(page.number, `<<${entries}/Parent ${treeNumber} 0 R>>`);
     await writer.writePendingObjects();
