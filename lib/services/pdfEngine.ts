@@ -21,7 +21,10 @@ export interface RenderRequest {
 }
 
 export interface PageCharacters {
-  /** Includes the spaces and CR LF pairs that the engine inserts between words and lines. */
+  /**
+   * Includes the spaces and CR LF pairs that the engine inserts between words and lines. U+FFFD
+   * replaces U+0000 and unpaired surrogates.
+   */
   text: string;
   /**
    * `x, y, w, h` of a `PageRect` for each UTF-16 code unit of `text`. Inserted characters have an

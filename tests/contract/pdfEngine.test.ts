@@ -8,6 +8,7 @@ import {
   getEncryptionRevision,
   getQpdfProblems,
 } from '@/tests/support/qpdf';
+import { createRawPdf, formatStream, toBytes } from '@/tests/support/rawPdf';
 import { createTestServices, writeTestFile } from '@/tests/support/testServices';
 
 const PASSWORD = 'ten letters';
@@ -215,4 +216,19 @@ describe('decryptFile', () => {
       code: 'WrongPassword',
     });
   });
+});
+
+test.each(['0000', 'D83D'])('a glyph that maps to U+%s is read as U+FFFD', async (codeUnit) => {
+  const font = '<</Type/Font/Subtype/Type1/BaseFont/Helvetica/ToUnicode 11 0 R>>';
+  const file = createRawPdf({
+    pages: [`/Contents 10 0 R/Resources<</Font<</F ${font}>>>>`],
+    objects: {
+      10: formatStream('BT /F 12 Tf 10 50 Td (axb) Tj ET'),
+      11: formatStream(`begincmap 1 beginbfchar <78> <${codeUnit}> endbfchar endcmap`),
+    },
+  });
+  const { pdfEngine, path } = await prepareFile(toBytes(file));
+  const { handle } = await pdfEngine.open(path, null);
+
+  expect(await pdfEngine.extractPageText(handle, 0)).toBe('a\uFFFDb');
 });

@@ -24,9 +24,11 @@ function withTextPage<Result>(
 
 /** Each character becomes one UTF-16 code unit, as with the `Char` that pdfiumandroid returns. */
 function readText(module: Pdfium, textPageAddress: number): string {
-  return Array.from({ length: module.FPDFText_CountChars(textPageAddress) }, (_, index) =>
+  const text = Array.from({ length: module.FPDFText_CountChars(textPageAddress) }, (_, index) =>
     String.fromCharCode(module.FPDFText_GetUnicode(textPageAddress, index)),
   ).join('');
+  // As `replaceUnencodableCharacters` of the native module does.
+  return text.replace(/[\0\p{Cs}]/gu, '\uFFFD');
 }
 
 function mapToPagePoint(module: Pdfium, pageAddress: number, x: number, y: number): PagePoint {
