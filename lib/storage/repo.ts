@@ -17,26 +17,29 @@ export interface Repo {
   close(): Promise<void>;
 }
 
-async function prepareDatabase(database: Database): Promise<void> {
-  // secure_delete overwrites deleted rows. The default rollback journal is deleted at each commit,
-  // whereas a write-ahead log would keep them. Foreign keys would cascade a table rebuild.
-  await database.execute('PRAGMA secure_delete = ON; PRAGMA foreign_keys = OFF');
-  await migrateDatabase(database);
-  await database.execute('PRAGMA foreign_keys = ON');
+type RepoServices = Pick<Services, 'openDatabase' | 'fileStore'>;
+
+async function openMigratedDatabase(services: RepoServices): Promise<Database> {
+  const database = new Database(await services.openDatabase());
+  try {
+    // secure_delete overwrites deleted rows. The default rollback journal is deleted at each commit,
+    // whereas a write-ahead log would keep them. Foreign keys would cascade a table rebuild.
+    await database.execute('PRAGMA secure_delete = ON; PRAGMA foreign_keys = OFF');
+    await migrateDatabase(database);
+    await database.execute('PRAGMA foreign_keys = ON');
+    return database;
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
 }
 
 /** Rejects with `NewerDatabase` or `MigrationFailed`, leaving the stored data as it was. */
-export async function openRepo(
-  services: Pick<Services, 'openDatabase' | 'fileStore'>,
-): Promise<Repo> {
-  const database = new Database(await services.openDatabase());
-  try {
-    await prepareDatabase(database);
-  } catch (error) {
-    await database.close();
+export async function openRepo(services: RepoServices): Promise<Repo> {
+  const database = await openMigratedDatabase(services).catch((error: unknown) => {
     if (hasErrorCode(error, 'NewerDatabase')) throw error;
-    throw new AppError('MigrationFailed', 'Cannot migrate the database', { cause: error });
-  }
+    throw new AppError('MigrationFailed', 'Cannot open or migrate the database', { cause: error });
+  });
   const paths = new LibraryPaths(services.fileStore.libraryDirectory);
   return {
     documents: new DocumentRepo(database, paths),

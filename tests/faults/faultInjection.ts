@@ -36,6 +36,8 @@ const READING_METHODS = [
   'saveFiles',
   'shareFiles',
 ];
+/** Only these look at the abort signal, so a cancel during another call takes effect at one of them. */
+const CANCELLABLE_METHODS = ['yieldToEventLoop', 'encrypt', 'decryptFile'];
 /** Their results have methods that are steps too. */
 const FACTORY_METHODS = ['openWriter', 'openDatabase', 'decodeImage'];
 const INTERCEPTED_SERVICES = [
@@ -47,10 +49,10 @@ const INTERCEPTED_SERVICES = [
 ];
 
 function isStep(fault: Fault, methodName: string) {
+  if (fault === 'cancel') return CANCELLABLE_METHODS.includes(methodName);
   // A disk that fills up, or a process that dies, between two writes leaves the same files.
   if (WRITING_METHODS.includes(methodName)) return true;
   if (fault === 'killed process') return methodName === 'deletePath';
-  if (fault === 'cancel') return methodName === 'yieldToEventLoop';
   return fault === 'failure' && READING_METHODS.includes(methodName);
 }
 
