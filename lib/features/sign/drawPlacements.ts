@@ -3,12 +3,12 @@ import type { PDFRef } from 'pdf-lib';
 import { type JobControl, startPage } from '@/lib/model/job';
 import { embedMaskedImage } from '@/lib/pdf/images/embedMaskedImage';
 import { PageOverlay } from '@/lib/pdf/overlay/pageOverlay';
+import { revealUnderFields } from '@/lib/pdf/overlay/revealUnderFields';
 import { getPageGeometry, getRectMatrix } from '@/lib/pdf/pageGeometry';
 import type { PdfFile } from '@/lib/pdf/pdfFile';
 
 import { embedStrokes } from './embedStrokes';
 import { fitMarkRect } from './layOutMark';
-import { revealUnderFields } from './revealUnderFields';
 import {
   type DrawnMark,
   type ImageMark,

@@ -1,11 +1,14 @@
+import { PDFName } from 'pdf-lib';
+
 import type { MaskedImage } from '@/lib/graphics/maskedImage';
 import type { PageSize } from '@/lib/model/geometry';
 import { type JobControl, startPage } from '@/lib/model/job';
 import { createFormXObject } from '@/lib/pdf/formXObject';
 import { embedMaskedImage } from '@/lib/pdf/images/embedMaskedImage';
-import type { Matrix } from '@/lib/pdf/matrix';
+import { type Matrix, multiplyMatrices, transformBox } from '@/lib/pdf/matrix';
 import { PageOverlay } from '@/lib/pdf/overlay/pageOverlay';
-import { getPageGeometry } from '@/lib/pdf/pageGeometry';
+import { revealUnderFields } from '@/lib/pdf/overlay/revealUnderFields';
+import { getPageGeometry, toPageRect } from '@/lib/pdf/pageGeometry';
 import type { PdfFile } from '@/lib/pdf/pdfFile';
 
 import { layOutWatermark, type WatermarkLayout } from './layOutWatermark';
@@ -36,6 +39,10 @@ export async function drawWatermark(
     await startPage(control, pageIndex, pdf.pages.length);
     const geometry = getPageGeometry(page);
     const layout = layOutWatermark(geometry, image, spec);
-    await overlay.draw(page, formRef, getWatermarkMatrix(geometry, layout));
+    const matrix = getWatermarkMatrix(geometry, layout);
+    await overlay.draw(page, formRef, matrix);
+    if (!page.node.has(PDFName.Annots)) continue;
+    const box = transformBox(multiplyMatrices(matrix, geometry.displayMatrix), [0, 0, 1, 1]);
+    revealUnderFields(pdf, page, [toPageRect(geometry, box)]);
   }
 }

@@ -144,3 +144,18 @@ test.each([{ text: ' ' }, { text: '\u200B' }, { text: 'x'.repeat(81) }, { opacit
     );
   },
 );
+
+test('the watermark shows through the opaque background of a form field', async () => {
+  const source = await openTextPdf(context, {
+    pages: [SMALL_PAGE],
+    customize: (pdf) =>
+      pdf
+        .getForm()
+        .createTextField('notes')
+        .addToPage(pdf.getPage(0), { x: 20, y: 100, width: 160, height: 80 }),
+  });
+
+  const copy = await watermarkDocument(context, source, SPEC);
+
+  expect(await findPageChange(source.document, copy)).toMatchObject({ w: expect.closeTo(0.4, 1) });
+});
