@@ -3,6 +3,8 @@ import type { PageCharacters } from '@/lib/services/pdfEngine';
 
 export interface AnnotationText {
   text: string;
+  /** The value of a form field. Empty for any other annotation. */
+  fieldValue: string;
   rect: PageRect;
 }
 

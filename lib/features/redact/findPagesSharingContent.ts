@@ -9,21 +9,46 @@ import { getPageGeometry, toUserSpaceBox } from '@/lib/pdf/pageGeometry';
 import { getPage, type PdfFile, type PdfPage } from '@/lib/pdf/pdfFile';
 import { getValues } from '@/lib/pdf/sanitize/dictEntries';
 
-interface MarkedArea {
-  pageBox: Box;
-  markBox: Box;
+/**
+ * Streams are identified by their size, because tools that rewrite a file duplicate them. A
+ * coincidence only rasterises one more page.
+ */
+interface PageContent {
+  streamSizes: Set<number>;
+  largestSize: number;
+}
+
+interface MarkedPage {
+  content: PageContent;
+  box: Box;
+  markBoxes: Box[];
 }
 
 function hasSameOrigin(first: Box, second: Box): boolean {
   return first[0] === second[0] && first[1] === second[1];
 }
 
-/** Returns the stream that holds most of the page: a content stream, an image or a form XObject. */
-function getLargestStream(page: PdfPage): PDFStream | undefined {
-  const xObjects = getValues(getDict(getDict(page.node, 'Resources'), 'XObject'));
-  return [...getContentStreams(page), ...xObjects]
-    .filter((stream) => stream instanceof PDFStream)
-    .sort((first, second) => second.getContentsSize() - first.getContentsSize())[0];
+/** Describes the page's content streams, images and form XObjects, at every depth. */
+function describeContent(page: PdfPage): PageContent {
+  const streams = new Set(getContentStreams(page));
+  // The loop also visits the dictionaries that are added while it runs.
+  const xObjectDicts = new Set([getDict(getDict(page.node, 'Resources'), 'XObject')]);
+  for (const xObjects of xObjectDicts) {
+    for (const xObject of getValues(xObjects).filter((value) => value instanceof PDFStream)) {
+      streams.add(xObject);
+      xObjectDicts.add(getDict(getDict(xObject.dict, 'Resources'), 'XObject'));
+    }
+  }
+  const sizes = [...streams].map((stream) => stream.getContentsSize());
+  return {
+    streamSizes: new Set(sizes),
+    largestSize: sizes.reduce((first, second) => Math.max(first, second), 0),
+  };
+}
+
+/** A signature on one of the pages may be larger than what they share. */
+function hasSharedContent(first: PageContent, second: PageContent): boolean {
+  return first.streamSizes.has(second.largestSize) || second.streamSizes.has(first.largestSize);
 }
 
 /**
@@ -42,28 +67,25 @@ export async function findPagesSharingContent(
   }
   if (new Set(boxes.map(([left, bottom]) => `${left} ${bottom}`)).size === 1) return [];
 
-  const areasByStream = new Map<PDFStream, MarkedArea[]>();
+  const markedPages: MarkedPage[] = [];
   for (const [pageIndex, rects] of rectsByPage) {
     await control.yieldControl();
     const page = getPage(pdf, pageIndex);
-    const stream = getLargestStream(page);
-    if (!stream) continue;
     const geometry = getPageGeometry(page);
-    const areas = areasByStream.get(stream) ?? [];
-    for (const rect of rects) {
-      areas.push({ pageBox: geometry.box, markBox: toUserSpaceBox(geometry, rect) });
-    }
-    areasByStream.set(stream, areas);
+    const markBoxes = rects.map((rect) => toUserSpaceBox(geometry, rect));
+    markedPages.push({ content: describeContent(page), box: geometry.box, markBoxes });
   }
 
   const pageIndexes: number[] = [];
   for (const [pageIndex, box] of boxes.entries()) {
+    if (rectsByPage.has(pageIndex)) continue;
     await control.yieldControl();
-    const stream = rectsByPage.has(pageIndex) ? null : getLargestStream(getPage(pdf, pageIndex));
-    const areas = (stream && areasByStream.get(stream)) ?? [];
-    const isCroppedAway = ({ pageBox, markBox }: MarkedArea): boolean =>
-      !hasSameOrigin(pageBox, box) && !intersectBoxes(markBox, box);
-    if (areas.some(isCroppedAway)) pageIndexes.push(pageIndex);
+    const content = describeContent(getPage(pdf, pageIndex));
+    const hidesMarkOf = (markedPage: MarkedPage): boolean =>
+      hasSharedContent(markedPage.content, content) &&
+      !hasSameOrigin(markedPage.box, box) &&
+      markedPage.markBoxes.some((markBox) => !intersectBoxes(markBox, box));
+    if (markedPages.some(hidesMarkOf)) pageIndexes.push(pageIndex);
   }
   return pageIndexes;
 }

@@ -10,7 +10,7 @@ import {
 import type { JobControl } from '@/lib/model/job';
 import { readContent } from '@/lib/pdf/content/readContent';
 import { visitOperations } from '@/lib/pdf/content/visitOperations';
-import { getDict, getDicts, getElements, getName } from '@/lib/pdf/objects';
+import { getDict, getDicts, getElements, getName, getValue } from '@/lib/pdf/objects';
 import type { PdfPage } from '@/lib/pdf/pdfFile';
 import { getValues } from '@/lib/pdf/sanitize/dictEntries';
 import { listFieldChain } from '@/lib/pdf/sanitize/formFields';
@@ -92,7 +92,10 @@ export async function readAnnotationTexts(
     const texts = [await readAppearanceText(annotation, control)];
     for (const value of listTextValues(annotation)) texts.push(await decodeValue(value, control));
     const text = texts.filter((entry) => entry !== '').join(ENTRY_SEPARATOR);
-    if (text !== '') annotationTexts.push({ text, rect: getAnnotationRect(annotation, page) });
+    if (text === '') continue;
+    const field = listFieldChain(annotation).find((dict) => getValue(dict, 'V'));
+    const fieldValue = await decodeValue(getValue(field, 'V'), control);
+    annotationTexts.push({ text, fieldValue, rect: getAnnotationRect(annotation, page) });
   }
   return annotationTexts;
 }

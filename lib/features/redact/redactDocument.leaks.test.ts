@@ -72,6 +72,24 @@ test('redactDocument rasterises the other half of a split spread', async () => {
   expect(hasSecret(copyPath)).toBe(false);
 });
 
+test('redactDocument rasterises the other half when each has its own copy of the content', async () => {
+  const bytes = await createLeakPdf((fixture) => {
+    for (const page of [fixture.keptPage, fixture.secretPage]) {
+      const Resources = { XObject: { Spread: fixture.addTextForm() } };
+      const XObject = { Content: fixture.addForm('1 0 0 1 72 764 cm /Spread Do', { Resources }) };
+      fixture.setEntries(page.ref, {
+        Contents: fixture.addStream('/Content Do'),
+        Resources: { XObject },
+      });
+    }
+    fixture.keptPage.setCropBox(400, 0, 195, 842);
+  });
+
+  const { copyPath } = await redactSecretPage(bytes);
+
+  expect(hasSecret(copyPath)).toBe(false);
+});
+
 test.each([
   ['the address of a link', { Subtype: 'Link', A: { S: 'URI', URI: PDFString.of(`a?${SECRET}`) } }],
   ['the author of a note', { Subtype: 'Text', T: PDFString.of(SECRET) }],

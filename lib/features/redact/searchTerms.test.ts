@@ -84,6 +84,16 @@ test.each([
   expectToCover(mark.rect, { x: 72 / 595, y: 212 / 842, w: 200 / 595, h: 30 / 842 });
 });
 
+test('searchTerms marks each field of a term that is split across fields', async () => {
+  const bytes = await createLeakPdf((fixture) => {
+    fixture.addTextField(fixture.keptPage, '2287', { Rect: [130, 601, 180, 621] });
+    fixture.addTextField(fixture.keptPage, 'Leeds', { Rect: [72, 500, 122, 520] });
+    fixture.addTextField(fixture.keptPage, '4410', { Rect: [72, 600, 122, 620] });
+  });
+
+  expect(await findMarks(await openFixture(context, bytes), '4410 2287')).toHaveLength(2);
+});
+
 test('searchTerms finds text that only the appearance of a stamp has', async () => {
   const bytes = await createLeakPdf((fixture) => {
     const AP = { N: fixture.addTextForm('Approved by Zoe') };

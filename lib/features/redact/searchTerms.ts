@@ -4,6 +4,7 @@ import { uniteRects, type PageRect } from '@/lib/model/geometry';
 import { startPage } from '@/lib/model/job';
 
 import type { DocumentText, PageText } from './documentText';
+import { findTermAnnotations } from './findTermAnnotations';
 import {
   findExactRects,
   findRecognizedMatches,
@@ -31,7 +32,7 @@ async function findPageRects(
   const { recognizedCharacters } = page;
   const isInText = findRecognizedMatches(page.text, term).length > 0;
   const isInPixels = findRecognizedMatches(recognizedCharacters?.text ?? '', term).length > 0;
-  const annotations = page.annotations.filter(({ text }) => containsAnyTerm(text, [term]));
+  const annotations = findTermAnnotations(page.annotations, term);
   if (!isInText && !isInPixels && annotations.length === 0) return [];
 
   const pageSize = await pdfEngine.getPageSize(handle, pageIndex);
