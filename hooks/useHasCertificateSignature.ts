@@ -1,15 +1,17 @@
-import { useQuery } from '@tanstack/react-query';
+import { useIsFetching, useQuery } from '@tanstack/react-query';
 
 import { createJobContext } from '@/lib/documents/context';
 import type { OpenDocument } from '@/lib/documents/openDocument';
 
 import { useLibrary } from './useLibrary';
 
+const QUERY_NAME = 'certificate-signature';
+
 /** Returns null until the check ends, and false for an unreadable file, which fails in its job. */
 export function useHasCertificateSignature(source: OpenDocument | null): boolean | null {
   const library = useLibrary();
   const { data, isPending } = useQuery({
-    queryKey: ['certificate-signature', source?.document.id],
+    queryKey: [QUERY_NAME, source?.document.id],
     enabled: source !== null,
     // A cached query would retain this function, and through it the password.
     gcTime: 0,
@@ -20,4 +22,9 @@ export function useHasCertificateSignature(source: OpenDocument | null): boolean
     },
   });
   return isPending ? null : data === true;
+}
+
+/** Returns true while the check of any document runs. */
+export function useIsCheckingCertificateSignature(): boolean {
+  return useIsFetching({ queryKey: [QUERY_NAME] }) > 0;
 }

@@ -7,7 +7,7 @@ import { StateView } from '@/components/ui/StateView';
 import { ToolFrame } from '@/components/ui/ToolFrame';
 import { useDocumentNavigation } from '@/hooks/useDocumentNavigation';
 
-import { CertificateSignatureSheet } from './CertificateSignatureSheet';
+import { CertificateSignatureGate } from './CertificateSignatureGate';
 import { OpeningStateContext } from './DocumentSessionProvider';
 import { UnlockScreen } from './UnlockScreen';
 
@@ -44,10 +44,6 @@ export function DocumentGate({ routeName, children }: DocumentGateProps): ReactN
   // Export can hand over the file as it is, and asks for the password when it needs pages.
   if (routeName === 'export') return children;
   if (!state.source) return <UnlockScreen document={state.document} />;
-  return (
-    <>
-      {children}
-      {routeName !== 'index' && <CertificateSignatureSheet source={state.source} />}
-    </>
-  );
+  if (routeName === 'index') return children;
+  return <CertificateSignatureGate source={state.source}>{children}</CertificateSignatureGate>;
 }

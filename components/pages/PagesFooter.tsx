@@ -6,7 +6,10 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Footer } from '@/components/ui/Footer';
 import { Notice } from '@/components/ui/Notice';
 import { useOpenDocument } from '@/context/documentSession';
-import { useHasCertificateSignature } from '@/hooks/useHasCertificateSignature';
+import {
+  useHasCertificateSignature,
+  useIsCheckingCertificateSignature,
+} from '@/hooks/useHasCertificateSignature';
 import type { PageList } from '@/hooks/usePageList';
 import type { OpenDocument } from '@/lib/documents/openDocument';
 
@@ -30,6 +33,7 @@ interface PagesFooterProps {
 export function PagesFooter({ list, isBusy, onAppend, onSave }: PagesFooterProps): ReactNode {
   const source = useOpenDocument();
   const [isPicking, setIsPicking] = useState(false);
+  const isChecking = useIsCheckingCertificateSignature();
   const sources = [...new Set([source, ...list.pages.map((page) => page.source)])];
   const documents = sources.map(({ document }) => document);
   const protectedDocument = documents.find(({ isEncrypted }) => isEncrypted);
@@ -52,7 +56,7 @@ export function PagesFooter({ list, isBusy, onAppend, onSave }: PagesFooterProps
         <Button
           label="Save copy"
           icon="check"
-          isDisabled={isBusy || !list.hasChanges || list.pages.length === 0}
+          isDisabled={isBusy || isChecking || !list.hasChanges || list.pages.length === 0}
           onPress={onSave}
         />
       </ButtonRow>

@@ -95,6 +95,18 @@ describe('the document session', () => {
 
     expect(await screen.findByText('This PDF has a certificate signature')).toBeOnTheScreen();
   });
+
+  test('a tool cannot start while the check for a certificate signature runs', async () => {
+    const document = await importTextPdf(context, { password: '' });
+    const decryptFile = jest
+      .spyOn(context.services.pdfEngine, 'decryptFile')
+      .mockReturnValue(new Promise(() => undefined));
+
+    await renderApp(context, `/document/${document.id}/watermark`);
+    await waitFor(() => expect(decryptFile).toHaveBeenCalled());
+
+    expect(screen.queryByRole('button', { name: 'Create copy' })).toBeNull();
+  });
 });
 
 describe('the Viewer', () => {
