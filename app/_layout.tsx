@@ -3,11 +3,11 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { BackgroundTasks } from '@/components/startup/BackgroundTasks';
 import { StartupGate } from '@/components/startup/StartupGate';
 import { ToastHost } from '@/components/ui/ToastHost';
+import { useStackOptions } from '@/hooks/useStackOptions';
 import { useTheme } from '@/hooks/useTheme';
 
 export { RecoveryScreen as ErrorBoundary } from '@/components/startup/RecoveryScreen';
@@ -19,7 +19,7 @@ void preventAutoHideAsync();
 
 export default function RootLayout(): ReactNode {
   const { colors, isDark } = useTheme();
-  const isMotionReduced = useReducedMotion();
+  const stackOptions = useStackOptions();
 
   useEffect(() => {
     void setBackgroundColorAsync(colors.background);
@@ -31,9 +31,7 @@ export default function RootLayout(): ReactNode {
       <StartupGate>
         <Stack
           screenOptions={({ route }) => ({
-            headerShown: false,
-            animation: isMotionReduced ? 'none' : 'default',
-            contentStyle: { backgroundColor: colors.background },
+            ...stackOptions,
             // The document's own stack sets the orientation of each of its screens.
             orientation: route.name === 'document/[id]' ? undefined : 'portrait',
           })}

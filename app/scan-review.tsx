@@ -3,10 +3,10 @@ import { useCallback, useEffect, useState, type ReactNode } from 'react';
 
 import { DiscardSheet } from '@/components/job/DiscardSheet';
 import { JobSheet } from '@/components/job/JobSheet';
+import { describeDiscard } from '@/components/scan/describeDiscard';
 import { ScanActionSheets } from '@/components/scan/ScanActionSheets';
 import { ScanOptions } from '@/components/scan/ScanOptions';
 import { ScanPageGrid } from '@/components/scan/ScanPageGrid';
-import { describeDiscard } from '@/components/scan/UnfinishedScanCard';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuSheet } from '@/components/ui/MenuSheet';

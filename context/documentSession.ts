@@ -1,8 +1,9 @@
-import { createContext, use } from 'react';
+import { createContext } from 'react';
 
 import type { OpenDocument } from '@/lib/documents/openDocument';
 import type { PageRenderer } from '@/lib/features/viewer/pageRenderer';
 import type { Document } from '@/lib/model/document';
+import { useRequiredContext } from './contexts';
 
 /** The document of the `document/[id]` routes. */
 export interface DocumentSession {
@@ -19,9 +20,7 @@ export interface DocumentSession {
 export const DocumentSessionContext = createContext<DocumentSession | null>(null);
 
 export function useDocumentSession(): DocumentSession {
-  const session = use(DocumentSessionContext);
-  if (!session) throw new Error('useDocumentSession requires a DocumentSessionProvider');
-  return session;
+  return useRequiredContext(DocumentSessionContext, 'DocumentSessionContext');
 }
 
 export function useOpenDocument(): OpenDocument {

@@ -1,13 +1,13 @@
 import { callNative, throwNativeError } from './nativeErrors';
 
-function expectCode(code) {
+function matchErrorCode(code) {
   return expect.objectContaining({ name: 'AppError', code });
 }
 
 test("the module's error code is kept", () => {
   const error = Object.assign(new Error('Call rejected'), { code: 'WrongPassword' });
 
-  expect(() => throwNativeError(error)).toThrow(expectCode('WrongPassword'));
+  expect(() => throwNativeError(error)).toThrow(matchErrorCode('WrongPassword'));
 });
 
 test.each([
@@ -17,13 +17,13 @@ test.each([
   ['java.lang.OutOfMemoryError: Failed to allocate', 'OutOfMemory'],
 ])('"%s" is %s, whatever the default code', (message, expectedCode) => {
   expect(() => throwNativeError(new Error(message), 'ExportFailed')).toThrow(
-    expectCode(expectedCode),
+    matchErrorCode(expectedCode),
   );
 });
 
 test('an unknown error takes the default code', () => {
   expect(() => throwNativeError(new Error('EPERM'), 'ExportFailed')).toThrow(
-    expectCode('ExportFailed'),
+    matchErrorCode('ExportFailed'),
   );
 });
 
@@ -36,5 +36,5 @@ test('callNative maps a synchronous error', () => {
     throw new Error('ENOSPC');
   };
 
-  expect(() => callNative(writeBytes)).toThrow(expectCode('LowStorage'));
+  expect(() => callNative(writeBytes)).toThrow(matchErrorCode('LowStorage'));
 });

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { closeDocument, openDocument, type OpenDocument } from '@/lib/documents/openDocument';
 import { PageRenderer } from '@/lib/features/viewer/pageRenderer';
@@ -8,6 +8,7 @@ import { hasErrorCode } from '@/lib/model/errors';
 import { showErrorToast, showToast } from '@/stores/toast';
 
 import { useLibrary } from './useLibrary';
+import { useMountedRef } from './useMountedRef';
 
 interface PasswordRequest {
   documentId: string;
@@ -30,12 +31,10 @@ export function useAppendedDocuments(onOpen: (source: OpenDocument) => void): Ap
   const [rendererBySource] = useState(() => new Map<OpenDocument, PageRenderer>());
   const [passwordRequest, setPasswordRequest] = useState<PasswordRequest | null>(null);
   const [isOpening, setIsOpening] = useState(false);
-  const isMounted = useRef(false);
+  const isMounted = useMountedRef();
 
   useEffect(() => {
-    isMounted.current = true;
     return () => {
-      isMounted.current = false;
       // Nothing can be shown at this point, and start-up deletes any file that a failure leaves.
       void Promise.allSettled(
         [...rendererBySource.keys()].map((source) => closeDocument(library, source)),

@@ -10,6 +10,7 @@ import { showErrorToast } from '@/stores/toast';
 
 import { playErrorHaptic, playSuccessHaptic } from './haptics';
 import { useLibrary } from './useLibrary';
+import { useMountedRef } from './useMountedRef';
 import { useRefreshLibrary } from './useRefreshLibrary';
 
 const PROGRESS_INTERVAL_MS = 100;
@@ -52,7 +53,7 @@ export function useJob(): Job {
   const [progressStore] = useState(() => createStore<JobProgress | null>(() => null));
   const activeController = useRef<AbortController | null>(null);
   const latestRun = useRef(Promise.resolve());
-  const isMounted = useRef(false);
+  const isMounted = useMountedRef();
 
   const cancel = useCallback(() => {
     activeController.current?.abort();
@@ -60,13 +61,7 @@ export function useJob(): Job {
     setIsRunning(false);
   }, []);
 
-  useEffect(() => {
-    isMounted.current = true;
-    return () => {
-      isMounted.current = false;
-      cancel();
-    };
-  }, [cancel]);
+  useEffect(() => cancel, [cancel]);
 
   const start = useCallback(
     function startTask<Result>(task: JobTask<Result>, options: JobOptions<Result> = {}): void {
@@ -115,7 +110,7 @@ export function useJob(): Job {
 
       latestRun.current = runTask().then(handleSuccess, handleError);
     },
-    [library, progressStore, refreshLibrary],
+    [isMounted, library, progressStore, refreshLibrary],
   );
 
   const dismissFailure = useCallback(() => setFailure(null), []);

@@ -2,8 +2,7 @@ import { showErrorToast, showToast } from '@/stores/toast';
 
 import { useRefreshLibrary } from './useRefreshLibrary';
 
-/** Resolves with whether `change` succeeded. */
-type ApplyChange = (change: Promise<void>, confirmation?: string) => Promise<boolean>;
+type ApplyChange = (change: Promise<void>, confirmation?: string) => Promise<void>;
 
 /** For short writes that need no job: reports the outcome in a toast, and refreshes the lists. */
 export function useLibraryChange(): ApplyChange {
@@ -12,10 +11,8 @@ export function useLibraryChange(): ApplyChange {
     try {
       await change;
       if (confirmation) showToast(confirmation);
-      return true;
     } catch (error) {
       showErrorToast(error);
-      return false;
     } finally {
       await refreshLibrary();
     }

@@ -3,15 +3,15 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useRef, useState } from 'react';
 
 export interface UnsavedWorkGuard {
-  isAsking: boolean;
-  /** Completes the navigation that was held back. */
+  isConfirming: boolean;
+  /** Completes the blocked navigation. */
   discard(): void;
   keepEditing(): void;
   /** Runs `navigate` without asking. */
   leave(navigate: () => void): void;
 }
 
-/** Holds back any navigation that would remove this screen. `DiscardSheet` asks the question. */
+/** Blocks any navigation that would remove this screen. `DiscardSheet` shows the confirmation. */
 export function useUnsavedWorkGuard(hasUnsavedWork: boolean): UnsavedWorkGuard {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
@@ -23,7 +23,7 @@ export function useUnsavedWorkGuard(hasUnsavedWork: boolean): UnsavedWorkGuard {
   });
 
   return {
-    isAsking: pendingAction !== null,
+    isConfirming: pendingAction !== null,
     discard() {
       setPendingAction(null);
       if (pendingAction) navigation.dispatch(pendingAction);

@@ -3,7 +3,7 @@ const RETENTION_MS = 5000;
 
 const passwordByDocumentId = new Map<string, string>();
 
-/** Hands the password typed for an import to the Viewer that opens next, so that it asks once. */
+/** Passes the password typed for an import to the Viewer that opens next, so that it asks once. */
 export function offerImportPassword(documentId: string, password: string): void {
   passwordByDocumentId.set(documentId, password);
   setTimeout(() => passwordByDocumentId.delete(documentId), RETENTION_MS);

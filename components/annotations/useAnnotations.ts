@@ -9,6 +9,7 @@ import {
   saveChange,
 } from '@/lib/features/annotations/annotationChange';
 import type { Annotation } from '@/lib/model/annotation';
+import { createAnnotationsQuery } from './createAnnotationsQuery';
 
 const NO_ANNOTATIONS: Annotation[] = [];
 
@@ -36,26 +37,20 @@ export interface AnnotationList {
 export function useAnnotations(documentId: string): AnnotationList {
   const { repo } = useLibrary();
   const queryClient = useQueryClient();
-  const queryKey = ['library', 'annotations', documentId];
+  const annotationsQuery = createAnnotationsQuery(repo, documentId);
   const [history, setHistory] = useState<AnnotationChange[]>([]);
   const [dismissedError, setDismissedError] = useState<unknown>(null);
 
-  // gcTime 0: the notes of a protected document leave memory when it closes.
-  const query = useQuery({
-    queryKey,
-    queryFn: () => repo.annotations.listAnnotations(documentId),
-    gcTime: 0,
-  });
+  const query = useQuery(annotationsQuery);
   const save = useMutation({
     mutationFn: ({ change }: SaveRequest) => saveChange(repo, change),
     onSuccess: (_result, { onSaved }) => {
       playSelectionHaptic();
       onSaved();
-      return queryClient.invalidateQueries({ queryKey });
+      return queryClient.invalidateQueries({ queryKey: annotationsQuery.queryKey });
     },
     onError: playErrorHaptic,
     scope: { id: documentId },
-    gcTime: 0,
   });
 
   function getFailure(): AnnotationFailure | null {

@@ -25,7 +25,5 @@ export function usePageTextQuery(): (pageIndex: number) => PageTextQuery {
         const pageSize = await renderer.loadPageSize(pageIndex);
         return { lines: await loadTextLines(pdfEngine, handle, pageIndex, pageSize), pageSize };
       },
-      // The text stays in memory only while a view uses it.
-      gcTime: 0,
     });
 }

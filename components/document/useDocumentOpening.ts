@@ -1,7 +1,8 @@
 import { Image } from 'expo-image';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useLibrary } from '@/hooks/useLibrary';
+import { useMountedRef } from '@/hooks/useMountedRef';
 import type { LibraryContext } from '@/lib/documents/context';
 import {
   assertFileExists,
@@ -48,7 +49,7 @@ export function useDocumentOpening(documentId: string): {
 } {
   const library = useLibrary();
   const [state, setState] = useState<OpeningState>({ status: 'loading' });
-  const isMounted = useRef(false);
+  const isMounted = useMountedRef();
   const source = state.status === 'ready' ? state.source : null;
 
   const adoptState = useCallback(
@@ -56,15 +57,11 @@ export function useDocumentOpening(documentId: string): {
       if (isMounted.current) setState(next);
       else if (next.status === 'ready' && next.source) void releaseDocument(library, next.source);
     },
-    [library],
+    [isMounted, library],
   );
 
   useEffect(() => {
-    isMounted.current = true;
     void loadDocument(library, documentId).then(adoptState);
-    return () => {
-      isMounted.current = false;
-    };
   }, [library, documentId, adoptState]);
 
   useEffect(() => {

@@ -59,7 +59,7 @@ export function ExportSteps({ annotations }: { annotations: Annotation[] }): Rea
         <DocumentCard document={document} subtitle="Check the marked field" />
       )}
       <ExportOptions document={document} annotations={annotations} form={form} />
-      <JobSheet job={job} title="Exporting" icon={heading.icon} tone={heading.tone} />
+      <JobSheet job={job} {...heading} title="Exporting" />
       {exportJob && (
         <ConfirmSheet
           isVisible={needsConfirmation}

@@ -5,7 +5,7 @@ import {
   type PageRange,
 } from '@/lib/features/export/exportRequest';
 import type { Annotation } from '@/lib/model/annotation';
-import { formatCount } from '@/lib/text/format';
+import { formatCount, formatPageRange } from '@/lib/text/format';
 
 /** Returns "1 PDF" or, for example, "3 images". */
 export function describeFiles(request: ExportRequest): string {
@@ -13,7 +13,7 @@ export function describeFiles(request: ExportRequest): string {
 }
 
 export function describePageRange({ pageFrom, pageTo }: PageRange): string {
-  return pageFrom === pageTo ? `Page ${pageFrom}` : `Pages ${pageFrom} to ${pageTo}`;
+  return formatPageRange(pageFrom, pageTo);
 }
 
 /** Returns, for example, "2 highlights, 1 note". */

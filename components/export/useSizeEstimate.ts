@@ -19,8 +19,6 @@ export function useSizeEstimate(request: ExportRequest): number | null {
   const { data: imageSizeBytes } = useQuery({
     queryKey: ['image-size', document.id, pageIndex, format, jpgQuality],
     enabled: format !== 'pdf' && source !== null,
-    // A cached query would retain this function, and through it the password.
-    gcTime: 0,
     queryFn: async ({ signal }) => {
       await new Promise((resolve) => setTimeout(resolve, DEBOUNCE_DELAY_MS));
       if (signal.aborted || !source) return null;

@@ -19,7 +19,7 @@ export function DiscardSheet({
 }: DiscardSheetProps): ReactNode {
   return (
     <ConfirmSheet
-      isVisible={guard.isAsking}
+      isVisible={guard.isConfirming}
       isDestructive
       title={title}
       message={message}

@@ -1,4 +1,5 @@
 import type { OcrStatus, PageOcrResult } from '@/lib/model/ocrResult';
+import { formatPageRange } from '@/lib/text/format';
 
 /** Consecutive pages that were skipped for one reason. */
 export interface SkippedRange {
@@ -47,7 +48,5 @@ export function listSkippedRanges(results: PageOcrResult[]): SkippedRange[] {
 }
 
 export function describeRange({ firstPageIndex, lastPageIndex }: SkippedRange): string {
-  return firstPageIndex === lastPageIndex
-    ? `Page ${firstPageIndex + 1}`
-    : `Pages ${firstPageIndex + 1} to ${lastPageIndex + 1}`;
+  return formatPageRange(firstPageIndex + 1, lastPageIndex + 1);
 }

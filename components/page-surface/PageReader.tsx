@@ -37,7 +37,7 @@ function useSpokenPageText(pageIndex: number): string {
   return text;
 }
 
-/** The page as TalkBack meets it: its number, its text, and actions in place of the gestures. */
+/** The page's accessibility node: its number, its text, and an action for each gesture. */
 export function PageReader({ pageIndex, onAction }: PageReaderProps): ReactNode {
   const { pageCount } = useOpenDocument();
   const text = useSpokenPageText(pageIndex);

@@ -12,11 +12,8 @@ import { SPACING } from '@/context/theme';
 import { useScanSession } from '@/hooks/useScanSession';
 import { formatCount } from '@/lib/text/format';
 
+import { describeDiscard } from './describeDiscard';
 import { ScanPageImage } from './ScanPageImage';
-
-export function describeDiscard(pageCount: number): string {
-  return `${formatCount(pageCount, 'page')} will be deleted. This can't be undone.`;
-}
 
 /** Offers the scan that was open when the app last stopped. */
 export function UnfinishedScanCard(): ReactNode {

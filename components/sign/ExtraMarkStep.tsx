@@ -17,11 +17,11 @@ interface ExtraMarkStepProps {
 /** Creates initials or a second signature. Back returns to the page. */
 export function ExtraMarkStep({ role, onDone, onCancel }: ExtraMarkStepProps): ReactElement {
   const draftState = useSignatureDraft();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   useSystemBack(true, requestCancel);
 
   function requestCancel(): void {
-    if (draftState.hasInput) setIsAsking(true);
+    if (draftState.hasInput) setIsConfirming(true);
     else onCancel();
   }
 
@@ -29,14 +29,14 @@ export function ExtraMarkStep({ role, onDone, onCancel }: ExtraMarkStepProps): R
     <>
       <MarkEditor role={role} draftState={draftState} onDone={onDone} onBack={requestCancel} />
       <ConfirmSheet
-        isVisible={isAsking}
+        isVisible={isConfirming}
         isDestructive
         title={role === 'initials' ? 'Discard these initials?' : 'Discard this signature?'}
         message="The marks that you have already placed will stay."
         confirmLabel="Discard"
         cancelLabel="Keep editing"
         onConfirm={onCancel}
-        onClose={() => setIsAsking(false)}
+        onClose={() => setIsConfirming(false)}
       />
     </>
   );

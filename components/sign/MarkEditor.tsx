@@ -28,7 +28,7 @@ interface MarkEditorProps {
   onBack?(): void;
 }
 
-const WORDS_BY_ROLE = {
+const LABELS_BY_ROLE = {
   signature: { title: 'Sign', prompt: 'Sign above the line', fieldLabel: 'Your name' },
   initials: { title: 'Add initials', prompt: 'Write your initials', fieldLabel: 'Your initials' },
 };
@@ -49,7 +49,7 @@ export function MarkEditor({ role, draftState, onDone, onBack }: MarkEditorProps
   const insets = useSafeAreaInsets();
   const [isSubmitting, setIsSubmitting] = useState(false);
   const { draft, isComplete, updateDraft, addStroke } = draftState;
-  const { title, prompt, fieldLabel } = WORDS_BY_ROLE[role];
+  const { title, prompt, fieldLabel } = LABELS_BY_ROLE[role];
 
   async function submitMark(): Promise<void> {
     setIsSubmitting(true);

@@ -101,7 +101,7 @@ export function PlacementStep(props: PlacementStepProps): ReactElement {
       {textSheet && (
         <PlainTextSheet {...textSheet} onDone={applyText} onClose={() => setTextSheet(null)} />
       )}
-      <JobSheet job={job} title="Signing" icon={heading.icon} tone={heading.tone} />
+      <JobSheet job={job} {...heading} title="Signing" />
     </ToolFrame>
   );
 }

@@ -33,7 +33,7 @@ export function SelectionBar({ store, onEditText }: SelectionBarProps): ReactEle
   const isPlainText = selected?.role === 'text' || selected?.role === 'date';
   const editableMark = isPlainText && selected.mark.kind === 'typed' ? selected.mark : null;
 
-  function getSummary(): { title: string; detail: string } {
+  function describeSelection(): { title: string; detail: string } {
     if (selected) {
       return {
         title: MARK_ROLES[selected.role].label,
@@ -45,7 +45,7 @@ export function SelectionBar({ store, onEditText }: SelectionBarProps): ReactEle
     return { title, detail: `${describePages(placements, pageCount)}. Tap a mark to change it.` };
   }
 
-  const { title, detail } = getSummary();
+  const { title, detail } = describeSelection();
   return (
     <Row gap={SPACING.sm} style={styles.bar}>
       <View accessible aria-live="polite" style={styles.summary}>

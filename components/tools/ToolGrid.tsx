@@ -7,7 +7,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/context/theme';
 
-import type { Tool, ToolId } from './toolRegistry';
+import type { ToolId } from '@/hooks/useDocumentNavigation';
+import type { Tool } from './toolRegistry';
 
 /** In a shorter window the title moves beside the icon, so that every tool stays in view. */
 const MIN_STACKED_WINDOW_HEIGHT = 780;

@@ -3,8 +3,6 @@ import type { Tone } from '@/context/theme';
 import type { ToolId } from '@/hooks/useDocumentNavigation';
 import type { Document } from '@/lib/model/document';
 
-export type { ToolId };
-
 export interface ToolHeading {
   title: string;
   icon: IconName;

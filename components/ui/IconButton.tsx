@@ -14,7 +14,6 @@ interface IconButtonProps {
   onPress(): void;
   color?: ColorName;
   isDisabled?: boolean;
-  isSelected?: boolean;
 }
 
 export function IconButton({
@@ -23,22 +22,16 @@ export function IconButton({
   onPress,
   color = 'text',
   isDisabled,
-  isSelected,
 }: IconButtonProps): ReactNode {
-  const { colors, tones } = useTheme();
+  const { colors } = useTheme();
   return (
     <Touchable
       aria-label={label}
-      aria-selected={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[
-        styles.button,
-        isSelected && { backgroundColor: tones.blue.tint },
-        isDisabled && styles.disabled,
-      ]}
+      style={[styles.button, isDisabled && styles.disabled]}
     >
-      <Icon name={icon} color={colors[isSelected ? 'primaryText' : color]} />
+      <Icon name={icon} color={colors[color]} />
     </Touchable>
   );
 }

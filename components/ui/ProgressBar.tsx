@@ -43,8 +43,8 @@ export function ProgressBar({ fraction, label }: ProgressBarProps): ReactNode {
 function IndeterminateFill({ color }: { color: string }): ReactNode {
   const leftPercent = useSharedValue(0);
   useEffect(() => {
-    const sweep = withTiming(100 - INDETERMINATE_WIDTH_PERCENT, { duration: 900 });
-    leftPercent.set(withRepeat(sweep, -1, true));
+    const animation = withTiming(100 - INDETERMINATE_WIDTH_PERCENT, { duration: 900 });
+    leftPercent.set(withRepeat(animation, -1, true));
   }, [leftPercent]);
   const positionStyle = useAnimatedStyle(() => ({ left: `${leftPercent.get()}%` }));
   return (

@@ -16,7 +16,6 @@ interface SliderRowProps {
   step?: number;
   valueText?: string;
   onChange(value: number): void;
-  onComplete?(value: number): void;
 }
 
 export function SliderRow({
@@ -27,7 +26,6 @@ export function SliderRow({
   step = 1,
   valueText = String(value),
   onChange,
-  onComplete,
 }: SliderRowProps): ReactNode {
   const { colors, isDark } = useTheme();
   const activeColor = isDark ? colors.primaryText : colors.primary;
@@ -46,7 +44,6 @@ export function SliderRow({
         maximumValue={maximum}
         step={step}
         onValueChange={onChange}
-        onSlidingComplete={onComplete}
         minimumTrackTintColor={activeColor}
         maximumTrackTintColor={colors.outline}
         thumbTintColor={activeColor}

@@ -16,17 +16,10 @@ interface SwitchRowProps {
   description?: string;
   value: boolean;
   onChange(value: boolean): void;
-  isDisabled?: boolean;
 }
 
 /** The whole row is the switch. */
-export function SwitchRow({
-  label,
-  description,
-  value,
-  onChange,
-  isDisabled,
-}: SwitchRowProps): ReactNode {
+export function SwitchRow({ label, description, value, onChange }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 140 }) }],
@@ -37,12 +30,11 @@ export function SwitchRow({
       aria-label={label}
       aria-checked={value}
       accessibilityHint={description}
-      disabled={isDisabled}
       onPress={() => {
         playSelectionHaptic();
         onChange(!value);
       }}
-      style={[styles.row, isDisabled && styles.disabled]}
+      style={styles.row}
     >
       <TitleBlock title={label} subtitle={description} />
       <View style={[styles.track, { backgroundColor: value ? colors.primary : colors.outline }]}>
@@ -61,5 +53,4 @@ const styles = StyleSheet.create({
   },
   track: { width: 48, padding: 3, borderRadius: RADIUS.pill },
   thumb: { width: 22, height: 22, borderRadius: RADIUS.pill },
-  disabled: { opacity: 0.5 },
 });

@@ -35,7 +35,7 @@ export function ToastHost(): ReactNode {
   return (
     <KeyboardStickyView
       testID="toast"
-      style={[styles.host, { bottom }, !action && styles.untouchable]}
+      style={[styles.host, { bottom }, !action && styles.ignoresTouches]}
     >
       <Row gap={0} style={[styles.toast, { backgroundColor: colors.overlay }]}>
         <Text color="onOverlay" style={styles.message}>
@@ -61,7 +61,7 @@ export function ToastHost(): ReactNode {
 
 const styles = StyleSheet.create({
   host: { position: 'absolute', left: SPACING.lg, right: SPACING.lg },
-  untouchable: { pointerEvents: 'none' },
+  ignoresTouches: { pointerEvents: 'none' },
   toast: { borderRadius: RADIUS.md, boxShadow: '0 4px 16px rgba(2, 6, 23, 0.28)' },
   message: { flex: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   action: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.lg },

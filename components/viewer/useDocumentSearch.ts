@@ -13,14 +13,14 @@ const MAX_HIT_COUNT = 5000;
 
 type SearchStatus = 'idle' | 'searching' | 'done' | 'stopped';
 
-interface SearchResult {
+interface SearchProgress {
   query: string;
   status: SearchStatus;
   /** In page order. */
   hits: SearchHit[];
 }
 
-export interface DocumentSearch extends Omit<SearchResult, 'query'> {
+export interface DocumentSearch extends Omit<SearchProgress, 'query'> {
   currentHit: SearchHit | null;
   /** Moves to the next or previous hit, and wraps around. */
   stepHit(step: 1 | -1): void;
@@ -34,7 +34,7 @@ export function useDocumentSearch(
 ): DocumentSearch {
   const library = useLibrary();
   const source = useOpenDocument();
-  const [result, setResult] = useState<SearchResult | null>(null);
+  const [result, setResult] = useState<SearchProgress | null>(null);
   const [currentHit, setCurrentHit] = useState<SearchHit | null>(null);
   const isBlank = query.trim() === '';
 
@@ -100,7 +100,7 @@ export function useDocumentSearch(
     };
   }, [library, source, query, isBlank]);
 
-  const { status, hits }: Omit<SearchResult, 'query'> =
+  const { status, hits }: Omit<SearchProgress, 'query'> =
     result?.query === query ? result : { status: isBlank ? 'idle' : 'searching', hits: [] };
 
   return {

@@ -9,7 +9,7 @@ const SAVE_DELAY_MS = 500;
 export function useSavedPageIndex(document: Document, pageIndex: number): void {
   const { repo } = useLibrary();
   const savePageIndex = useEffectEvent(() => {
-    // A lost reading position, for example on a full disk, is not worth interrupting the reader.
+    // A lost reading position, for example on a full disk, is not reported: no document data is lost.
     repo.documents.setLastPageIndex(document.id, pageIndex).catch(() => undefined);
   });
 

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { storeAnnotation } from '@/tests/support/annotationFixtures';
 import { readPageTexts } from '@/tests/support/inspectPdf';
 import { createTextPdf } from '@/tests/support/pdfFixtures';
 import { getEncryptionRevision, getQpdfProblems, transformWithQpdf } from '@/tests/support/qpdf';
@@ -103,11 +104,7 @@ test("createDerivedDocument gives the copy the source's annotations", async () =
     text: 'Ask',
     createdAt: '2026-01-02T10:00:00.000Z',
   };
-  await context.repo.annotations.saveAnnotation({
-    ...note,
-    id: 'n',
-    documentId: source.document.id,
-  });
+  await storeAnnotation(context, source.document, note);
 
   const copy = await createDerivedDocument(context, source, 'watermark', async () => {});
 

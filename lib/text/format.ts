@@ -30,3 +30,10 @@ export function formatDate(isoDate: string, now: Date = new Date()): string {
 export function formatDateTime(isoDate: string): string {
   return format(new Date(isoDate), "d MMM yyyy 'at' HH:mm");
 }
+
+/** Returns "Page 3" or "Pages 3 to 5". The numbers start at 1. */
+export function formatPageRange(firstNumber: number, lastNumber: number): string {
+  return firstNumber === lastNumber
+    ? `Page ${firstNumber}`
+    : `Pages ${firstNumber} to ${lastNumber}`;
+}

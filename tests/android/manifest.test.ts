@@ -15,7 +15,7 @@ import {
 const { getMainActivityOrThrow, getMainApplicationOrThrow, readAndroidManifestAsync } =
   AndroidConfig.Manifest;
 
-// Prebuild runs on a copy, so that it leaves a developer's own android/ directory alone.
+// Prebuild runs on a copy, so that it does not change a developer's own android/ directory.
 const projectCopy = createOutputDirectory();
 const appDirectory = path.join(projectCopy, 'android/app');
 let mainManifest;

@@ -58,7 +58,7 @@ describe.each([
     expect(fileStore.listDirectory(`${directory}/missing`)).toEqual([]);
   });
 
-  test('deletes a directory tree, but not a sibling whose name starts alike', () => {
+  test('deletes a directory tree, but not a sibling with the same name prefix', () => {
     fileStore.writeFile(`${directory}.pdf`, BYTES);
 
     fileStore.deletePath(directory);

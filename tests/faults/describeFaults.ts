@@ -7,7 +7,7 @@ import { listFiles } from '@/tests/support/listFiles';
 import type { TestContext } from '@/tests/support/testLibrary';
 
 import { createFaultyContext, FAULTS, type Fault } from './faultInjection';
-import { recordInference } from './recordedInference';
+import { memoizeInference } from './memoizeInference';
 
 /** Sets up the job's inputs, and returns the function that runs it. */
 type PrepareJob = (context: TestContext) => Promise<() => Promise<unknown>>;
@@ -42,7 +42,7 @@ async function runJobWithFault(prepareJob: PrepareJob, fault: Fault, faultIndex:
   const nodeServices = await createNodeServices();
   const services = {
     ...nodeServices,
-    inferenceRuntime: recordInference(nodeServices.inferenceRuntime),
+    inferenceRuntime: memoizeInference(nodeServices.inferenceRuntime),
   };
   try {
     const { context, armFault, hasInjectedFault } = await createFaultyContext(

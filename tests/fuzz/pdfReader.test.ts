@@ -14,7 +14,7 @@ import { appendRevision, createRawPdf, formatStream, toBytes } from '@/tests/sup
 const SEED = Number(process.env.FUZZ_SEED ?? 1);
 const FILE_COUNT = Number(process.env.FUZZ_FILE_COUNT ?? 1500);
 const HEAP_LIMIT_MB = 128;
-const HOSTILE_TOKENS = '[ ] << >> ( ) < % / - -1 0 .5 99999999 null stream R'
+const MUTATION_TOKENS = '[ ] << >> ( ) < % / - -1 0 .5 99999999 null stream R'
   .split(' ')
   .concat('2 0 R', '3 0 R');
 
@@ -43,7 +43,7 @@ async function createSeedFiles() {
 /** Overwrites bytes, so that offsets stay valid and the damage is met deep inside the reader. */
 function createMutations(seedFile) {
   const patch = fc.oneof(
-    fc.constantFrom(...HOSTILE_TOKENS).map(toBytes),
+    fc.constantFrom(...MUTATION_TOKENS).map(toBytes),
     fc.uint8Array({ maxLength: 3 }),
   );
   const edit = fc.tuple(fc.noBias(fc.nat(seedFile.length - 10)), patch);

@@ -1,12 +1,13 @@
 import { readFileSync } from 'node:fs';
 
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { DEFAULT_SETTINGS } from '@/lib/model/settings';
 import { saveSettings } from '@/lib/storage/settings';
 import { storeAnnotation } from '@/tests/support/annotationFixtures';
 import { addCertificateSignature } from '@/tests/support/exportFixtures';
 import { pressSystemBack, renderApp } from '@/tests/support/renderApp';
+import { findButton, pressButton, pressControl, typeText } from '@/tests/support/screenControls';
 import { createTestContext, importTextPdf } from '@/tests/support/testLibrary';
 
 const PASSWORD = 'ten letters';
@@ -25,11 +26,6 @@ async function openTool(toolId, pdfOptions = {}, annotations = []) {
   return document;
 }
 
-const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => userEvent.press(await findButton(name));
-const selectOption = async (name) => fireEvent.press(await screen.findByRole('radio', { name }));
-const typeText = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 const getExports = () => context.services.exportTarget.exports;
 
 async function submitPassword() {
@@ -81,7 +77,7 @@ describe('Export', () => {
 
   test('images of a locked document are exported once the password is given', async () => {
     await openTool('export', { password: PASSWORD });
-    await selectOption('PNG');
+    await pressControl('radio', 'PNG');
 
     await pressButton('Save to device');
     await submitPassword();
@@ -96,14 +92,14 @@ describe('Export', () => {
     });
     await openTool('export');
 
-    await selectOption('JPG');
+    await pressControl('radio', 'JPG');
 
     expect(await screen.findByText('70')).toBeOnTheScreen();
   });
 
   test('a page outside the document shows an error and blocks the export', async () => {
     await openTool('export');
-    await selectOption('Range');
+    await pressControl('radio', 'Range');
 
     await typeText('To page', '4');
 

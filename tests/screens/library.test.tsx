@@ -5,6 +5,7 @@ import { FlatList } from 'react-native';
 import { createSolidImage } from '@/tests/support/imageFixtures';
 import { createTextPdf } from '@/tests/support/pdfFixtures';
 import { pressSystemBack, renderApp } from '@/tests/support/renderApp';
+import { pressButton, pressControl } from '@/tests/support/screenControls';
 import { createTestContext, importTextPdf } from '@/tests/support/testLibrary';
 import { createExternalFile } from '@/tests/support/testServices';
 import { loadSettings } from '@/lib/storage/settings';
@@ -16,13 +17,9 @@ beforeEach(async () => {
   context = await createTestContext();
 });
 
-async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function chooseMenuItem(title, label) {
-  await press(`More options for ${title}`);
-  await press(label);
+  await pressButton(`More options for ${title}`);
+  await pressButton(label);
 }
 
 async function listTitles() {
@@ -57,7 +54,7 @@ describe('start-up', () => {
     await renderApp(context);
     await screen.findByText("Your library couldn't be opened");
 
-    await press('Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByText('No documents yet')).toBeOnTheScreen();
   });
@@ -81,7 +78,7 @@ describe('start-up', () => {
     await screen.findByText('Something went wrong');
     consoleError.mockRestore();
 
-    await press('Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByText('No documents yet')).toBeOnTheScreen();
   });
@@ -131,9 +128,9 @@ describe('library', () => {
   test('the selected documents are shared together', async () => {
     await renderApp(context);
     await chooseMenuItem('Lease', 'Select');
-    await press('Receipt', 'checkbox');
+    await pressControl('checkbox', 'Receipt');
 
-    await press('Share');
+    await pressButton('Share');
 
     const { exports } = context.services.exportTarget;
     await waitFor(() => expect(exports).toHaveLength(1));
@@ -143,8 +140,8 @@ describe('library', () => {
   test('sorting by name reorders the rows', async () => {
     await renderApp(context);
 
-    await press('Sort: Newest first');
-    await press('Name, A to Z', 'radio');
+    await pressButton('Sort: Newest first');
+    await pressControl('radio', 'Name, A to Z');
 
     await waitFor(() => expect(listRowTitles()).toEqual(['Lease', 'Receipt']));
   });
@@ -192,14 +189,14 @@ describe('phone behaviour', () => {
       nativeEvent: { layout: { height: 200 } },
     });
 
-    await press('Share');
+    await pressButton('Share');
 
     expect(await screen.findByTestId('toast')).toHaveStyle({ bottom: 212 });
   });
 
   test('system back closes the drawer', async () => {
     await renderApp(context);
-    await press('Open menu');
+    await pressButton('Open menu');
     // The drawer library reveals its content through animated props, which Jest does not update.
     const drawer = screen.getByTestId('drawer-menu', { includeHiddenElements: true });
     await waitFor(() => expect(drawer).toHaveProp('aria-hidden', false));
@@ -214,8 +211,8 @@ describe('phone behaviour', () => {
     jest.spyOn(context.services.filePicker, 'pickPdf').mockReturnValue(new Promise(() => {}));
     await renderApp(context);
 
-    await press('Import PDF');
-    await press('Lease');
+    await pressButton('Import PDF');
+    await pressButton('Lease');
 
     expect(await screen.findByTestId('page-1')).toBeOnTheScreen();
   });
@@ -227,7 +224,7 @@ describe('tools', () => {
     await importTextPdf(context, { title: 'Payslip', password: 'ten letters' });
     await renderApp(context, '/tools');
 
-    await press('Remove password');
+    await pressButton('Remove password');
 
     await screen.findByRole('button', { name: 'Payslip' });
     expect(screen.queryByRole('button', { name: 'Lease' })).toBeNull();
@@ -236,10 +233,10 @@ describe('tools', () => {
   test('back from an opened copy returns to the screen that started the tool', async () => {
     await importTextPdf(context, { title: 'Lease' });
     await renderApp(context, '/tools');
-    await press('Watermark');
-    await press('Lease');
-    await press('Create copy');
-    await press('Open copy');
+    await pressButton('Watermark');
+    await pressButton('Lease');
+    await pressButton('Create copy');
+    await pressButton('Open copy');
     await screen.findByRole('heading', { name: 'Lease (watermarked)' });
 
     await pressSystemBack();
@@ -258,10 +255,10 @@ describe('import', () => {
     });
     filePicker.setPdf(await createPdfFile('Lease.pdf'));
     await renderApp(context);
-    await press('Import PDF');
+    await pressButton('Import PDF');
     await waitFor(() => expect(finishCopy).toBeDefined());
 
-    await press('Cancel');
+    await pressButton('Cancel');
     finishCopy();
 
     expect(await screen.findByText('Cancelled. Nothing was changed.')).toBeOnTheScreen();
@@ -272,11 +269,11 @@ describe('import', () => {
     context.services.filePicker.setPdf(await createPdfFile('Lease.pdf'));
     context.services.fileStore.setFreeBytes(1);
     await renderApp(context);
-    await press('Import PDF');
+    await pressButton('Import PDF');
     await screen.findByText('Not enough storage');
     context.services.fileStore.setFreeBytes(null);
 
-    await press('Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByRole('heading', { name: 'Lease' })).toBeOnTheScreen();
   });
@@ -285,7 +282,7 @@ describe('import', () => {
     context.services.filePicker.setPdf(createCorruptFile('Invoice.pdf'));
     await renderApp(context);
 
-    await press('Import PDF');
+    await pressButton('Import PDF');
 
     expect(await screen.findByText("This file can't be opened")).toBeOnTheScreen();
     expect(await listTitles()).toEqual([]);
@@ -296,13 +293,13 @@ describe('import', () => {
       await createPdfFile('Payslip.pdf', { password: 'ten letters' }),
     );
     await renderApp(context);
-    await press('Import PDF');
+    await pressButton('Import PDF');
     await userEvent.paste(await screen.findByLabelText('Password'), 'incorrect');
-    await press('Open');
+    await pressButton('Open');
     await screen.findByText('Incorrect password');
 
     await userEvent.paste(screen.getByLabelText('Password'), 'ten letters');
-    await press('Open');
+    await pressButton('Open');
 
     expect(await screen.findByTestId('page-1')).toBeOnTheScreen();
   });
@@ -357,8 +354,8 @@ describe('settings', () => {
   test('the ad consent is stored', async () => {
     await renderApp(context, '/settings');
 
-    await press(/^Ads/);
-    await press('Not personalised', 'radio');
+    await pressButton(/^Ads/);
+    await pressControl('radio', 'Not personalised');
 
     expect(await loadSettings(context.services.settingsStore)).toMatchObject({
       adConsent: 'non_personalised',

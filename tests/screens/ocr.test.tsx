@@ -1,10 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createScannedPdf } from '@/dev/samples/samplePdf';
 import { AppError } from '@/lib/model/errors';
 import { createSolidImage } from '@/tests/support/imageFixtures';
 import { pressSystemBack, renderApp } from '@/tests/support/renderApp';
 import { createNoteImage } from '@/tests/support/scanFixtures';
+import { pressButton } from '@/tests/support/screenControls';
 import { createTestContext, importFixture, importTextPdf } from '@/tests/support/testLibrary';
 
 let context;
@@ -23,8 +24,8 @@ async function openOcr(images: Uint8Array[]) {
   await renderApp(context, `/document/${id}/ocr`);
 }
 
-/** Holds the job on its first page until the returned function is called. */
-function holdRecognition() {
+/** Blocks the job on its first page until the returned function is called. */
+function blockRecognition() {
   const { inferenceRuntime } = context.services;
   const { createSession } = inferenceRuntime;
   let resume;
@@ -42,14 +43,14 @@ test('the summary counts the searchable pages and gives the reason for a skipped
 });
 
 test('system back cancels the job, which can be started again', async () => {
-  const resumeRecognition = holdRecognition();
+  const resumeRecognition = blockRecognition();
   await openOcr([noteImage]);
   await screen.findByText('Page 1 of 1');
 
   await pressSystemBack();
   resumeRecognition();
   await screen.findByText(/^Cancelled/);
-  await userEvent.press(screen.getByRole('button', { name: 'Make searchable' }));
+  await pressButton('Make searchable');
 
   expect(await screen.findByText('This page is searchable')).toBeOnTheScreen();
 });
@@ -70,7 +71,7 @@ test('a searchable document is copied only on request', async () => {
   await renderApp(context, `/document/${id}/ocr`);
   await screen.findByText(/already has searchable text/);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Make searchable' }));
+  await pressButton('Make searchable');
 
   expect(await screen.findByText('Already searchable. Left as it is.')).toBeOnTheScreen();
 });

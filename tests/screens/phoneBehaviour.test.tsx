@@ -14,6 +14,7 @@ import {
   listUnlabelledControls,
   listUnscalableTexts,
 } from '@/tests/support/screenAudit';
+import { pressButton, pressControl } from '@/tests/support/screenControls';
 import { createTestContext, importTextPdf } from '@/tests/support/testLibrary';
 
 jest.mock('expo-haptics');
@@ -34,10 +35,6 @@ beforeEach(async () => {
   context = await createTestContext();
   lease = await importTextPdf(context, { title: 'Lease', pageCount: 2 });
 });
-
-async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function listTitles() {
   return (await context.repo.documents.listDocuments()).map(({ title }) => title);
@@ -63,7 +60,7 @@ async function startPausedJob() {
   });
   await renderTool('protect');
   await fillPasswords();
-  await press('Create protected copy');
+  await pressButton('Create protected copy');
   await waitFor(() => expect(resume).toBeDefined());
   return async () => {
     resume();
@@ -110,7 +107,7 @@ describe('every screen has labels, 48 dp targets, scalable text and room for the
     context.services.scanner.setScript([await createSolidImage()]);
     await renderApp(context);
 
-    await press('Scan');
+    await pressButton('Scan');
 
     await screen.findByText('Create PDF');
     expect(listViolations()).toEqual([]);
@@ -119,8 +116,8 @@ describe('every screen has labels, 48 dp targets, scalable text and room for the
   test('a sheet with a field', async () => {
     await renderApp(context);
 
-    await press('More options for Lease');
-    await press('Rename');
+    await pressButton('More options for Lease');
+    await pressButton('Rename');
 
     expect(listViolations()).toEqual([]);
   });
@@ -175,12 +172,12 @@ describe("a tool's result", () => {
   beforeEach(async () => {
     await renderTool('protect');
     await fillPasswords();
-    await press('Create protected copy');
+    await pressButton('Create protected copy');
     await screen.findByText('Password added');
   });
 
   test('saves the copy to the device', async () => {
-    await press('Save to device');
+    await pressButton('Save to device');
 
     await screen.findByText('Saved to your device');
     const [{ destination, paths }] = context.services.exportTarget.exports;
@@ -188,8 +185,8 @@ describe("a tool's result", () => {
   });
 
   test('deletes the unprotected ancestor after a confirmation', async () => {
-    await press('Delete unprotected version');
-    await press('Delete');
+    await pressButton('Delete unprotected version');
+    await pressButton('Delete');
 
     await screen.findByText('1 document deleted');
     expect(await listTitles()).toEqual(['Lease (protected)']);
@@ -201,8 +198,8 @@ describe('unsaved work', () => {
     await renderTool('watermark');
     await userEvent.paste(await screen.findByLabelText('Watermark text'), 'For the bank');
 
-    await press('Back');
-    await press('Keep editing');
+    await pressButton('Back');
+    await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Watermark text')).toHaveDisplayValue('For the bank');
   });
@@ -212,19 +209,19 @@ describe('unsaved work', () => {
     await userEvent.paste(await screen.findByLabelText('Watermark text'), 'For the bank');
 
     await pressSystemBack();
-    await press('Discard');
+    await pressButton('Discard');
 
     await waitFor(() => expect(screen).toHavePathname('/'));
   });
 
   test('system back asks before it drops an edited title', async () => {
     await renderApp(context);
-    await press('More options for Lease');
-    await press('Rename');
+    await pressButton('More options for Lease');
+    await pressButton('Rename');
     await userEvent.paste(screen.getByLabelText('Title'), 'Lease 2027');
 
     await pressSystemBack();
-    await press('Keep editing');
+    await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Lease 2027');
   });
@@ -234,7 +231,7 @@ describe('haptics', () => {
   test('a choice gives the selection haptic', async () => {
     await renderTool('export');
 
-    await press('PNG', 'radio');
+    await pressControl('radio', 'PNG');
 
     expect(Haptics.selectionAsync).toHaveBeenCalledTimes(1);
   });
@@ -246,7 +243,7 @@ describe('haptics', () => {
     await renderTool('watermark');
     context.services.fileStore.setFreeBytes(freeBytes);
 
-    await press('Create copy');
+    await pressButton('Create copy');
 
     await screen.findByText(expectedText);
     expect(Haptics.notificationAsync.mock.calls).toEqual([[expectedType]]);
@@ -257,7 +254,7 @@ test('reduced motion turns off the transitions of screens and sheets', async () 
   useReducedMotion.mockReturnValue(true);
   await renderApp(context, `/document/${lease.id}`);
 
-  await press('Tools');
+  await pressButton('Tools');
 
   const screens = screen.UNSAFE_getAllByType('RNSScreen');
   const stackAnimations = screens.flatMap(({ props }) => props.stackAnimation ?? []);

@@ -1,13 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { inspect } from 'node:util';
 
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { storeAnnotation } from '@/tests/support/annotationFixtures';
 import { registerCleanup } from '@/tests/support/cleanup';
 import { listFiles } from '@/tests/support/listFiles';
 import { renderApp } from '@/tests/support/renderApp';
+import { pressButton, pressControl, typeText } from '@/tests/support/screenControls';
 import { createTestContext, importTextPdf } from '@/tests/support/testLibrary';
 
 const PASSWORD = 'Quartz-heron-58';
@@ -18,17 +19,6 @@ let context;
 beforeEach(async () => {
   context = await createTestContext();
 });
-
-const typeText = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
-async function selectOption(name) {
-  fireEvent.press(await screen.findByRole('radio', { name }));
-}
 
 /** Returns a function that gives everything written to the console and the settings since. */
 function recordOutput() {
@@ -64,7 +54,7 @@ test('a password and a signature reach no file, database row, setting or log', a
   const readOutput = recordOutput();
   await renderApp(context, `/document/${id}/sign`);
 
-  await selectOption('Type');
+  await pressControl('radio', 'Type');
   await typeText('Your name', SIGNATURE);
   await pressButton('Place on page');
   await pressButton('Export signed copy');
@@ -100,7 +90,7 @@ test('a closed protected document leaves no plaintext page, thumbnail or copy', 
   await pressButton('Tools');
   await pressButton(/^Export/);
   for (const [index, format] of ['PDF', 'PNG'].entries()) {
-    await selectOption(format);
+    await pressControl('radio', format);
     await pressButton('Share');
     await waitFor(() => expect(exportTarget.exports).toHaveLength(index + 1));
     await waitFor(() => expect(screen.queryByText('Exporting')).toBeNull());

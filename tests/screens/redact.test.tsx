@@ -3,6 +3,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { createScannedPdf } from '@/dev/samples/samplePdf';
 import { createPageImage } from '@/tests/support/imageFixtures';
 import { pressSystemBack, renderApp } from '@/tests/support/renderApp';
+import { pressButton } from '@/tests/support/screenControls';
 import { createTestContext, importFixture, importTextPdf } from '@/tests/support/testLibrary';
 
 async function renderRedactScreen(importDocument = importStatement) {
@@ -17,10 +18,6 @@ async function renderRedactScreen(importDocument = importStatement) {
 function importStatement(context) {
   const page = { text: 'Account 4410 2287', sizePt: [360, 100] };
   return importTextPdf(context, { pages: [page, page] });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function markTerm(term) {

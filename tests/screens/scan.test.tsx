@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getScanDirectory } from '@/lib/features/scan/scanPage';
 import { getScanStore } from '@/stores/scanSession';
@@ -6,16 +6,13 @@ import { readPageTexts } from '@/tests/support/inspectPdf';
 import { listFiles } from '@/tests/support/listFiles';
 import { pressSystemBack, renderApp } from '@/tests/support/renderApp';
 import { addTestImages, createNumberedImages } from '@/tests/support/scanPages';
+import { pressButton, pressControl } from '@/tests/support/screenControls';
 import { createTestContext, importTextPdf } from '@/tests/support/testLibrary';
 
 let context;
 beforeEach(async () => {
   context = await createTestContext();
 });
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 function getPageWidths() {
   return getScanStore(context.services)
@@ -113,8 +110,8 @@ describe('Pages', () => {
 
   test('Extract makes a copy of the selected pages, in document order', async () => {
     await openPages(3);
-    await userEvent.press(screen.getByRole('checkbox', { name: 'Page 3 of 3' }));
-    await userEvent.press(screen.getByRole('checkbox', { name: 'Page 1 of 3' }));
+    await pressControl('checkbox', 'Page 3 of 3');
+    await pressControl('checkbox', 'Page 1 of 3');
 
     await pressButton('Extract');
 

@@ -5,6 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { listFiles } from '@/tests/support/listFiles';
 import { pressSystemBack, renderApp } from '@/tests/support/renderApp';
+import { pressButton, pressControl } from '@/tests/support/screenControls';
 import { createTestContext, importTextPdf } from '@/tests/support/testLibrary';
 
 const NAME = 'Quirin Xylander';
@@ -15,10 +16,6 @@ async function renderSignScreen() {
   await renderApp(context, `/document/${document.id}/sign`);
   await screen.findByLabelText('Signature pad, empty');
   return { ...context, document };
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function drawStroke() {
@@ -32,7 +29,7 @@ async function drawStroke() {
 }
 
 async function typeMark(fieldLabel: string, text: string) {
-  await userEvent.press(await screen.findByRole('radio', { name: 'Type' }));
+  await pressControl('radio', 'Type');
   await userEvent.paste(screen.getByLabelText(fieldLabel), text);
 }
 

@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { DEFAULT_WATERMARK_SPEC } from '@/lib/features/watermark/watermarkSpec';
 import { lastWatermarkStore } from '@/stores/lastWatermark';
 import { pressSystemBack, renderApp } from '@/tests/support/renderApp';
+import { pressButton } from '@/tests/support/screenControls';
 import { createTestContext, importTextPdf } from '@/tests/support/testLibrary';
 
 beforeEach(() => lastWatermarkStore.setState(DEFAULT_WATERMARK_SPEC));
@@ -43,7 +44,7 @@ test('system back asks before it discards typed text', async () => {
 test('the next watermark starts as the last one that was added', async () => {
   await renderWatermarkScreen('For the bank only');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Create copy' }));
+  await pressButton('Create copy');
 
   await screen.findByText('Watermark added');
   expect(lastWatermarkStore.getState().text).toBe('For the bank only');

@@ -22,7 +22,7 @@ function addType3Font(fixture: LeakFixture, glyphOperations: string, Resources) 
   });
 }
 
-/** Routes by which the content of a removed page stays in a file. */
+/** References through which the content of a removed page stays in a file. */
 export const PAGE_LEAK_KINDS: LeakKinds = {
   'the content stream': () => undefined,
   'the page thumbnail': (fixture) =>
@@ -121,7 +121,7 @@ export const PAGE_LEAK_KINDS: LeakKinds = {
   },
 };
 
-/** Places outside the page that repeat what it showed. Only redaction clears these. */
+/** Objects outside the page that repeat what it showed. Only redaction clears these. */
 export const DOCUMENT_LEAK_KINDS: LeakKinds = {
   'the document information': ({ pdf }) => pdf.setTitle(SECRET),
   'the file identifier': ({ pdf, secret }) => {

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { CompressionOutlook } from '@/components/compress/CompressionOutlook';
+import { CompressionPlanSummary } from '@/components/compress/CompressionPlanSummary';
 import { SizeComparison } from '@/components/compress/SizeComparison';
 import { SizeLimitFields, type SizeLimitChoice } from '@/components/compress/SizeLimitFields';
 import { JobSheet } from '@/components/job/JobSheet';
@@ -102,7 +102,11 @@ export default function CompressScreen(): ReactNode {
       <DocumentCard document={document} subtitle={summarizeDocument(document)} />
       <SizeLimitFields choice={choice} onChange={setChoice} />
       {plan && limitBytes !== null && (
-        <CompressionOutlook plan={plan} sizeBytes={document.sizeBytes} limitBytes={limitBytes} />
+        <CompressionPlanSummary
+          plan={plan}
+          sizeBytes={document.sizeBytes}
+          limitBytes={limitBytes}
+        />
       )}
       <JobSheet job={job} {...heading} title="Compressing" />
     </ToolFrame>

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
+import { createAnnotationsQuery } from '@/components/annotations/createAnnotationsQuery';
 import { ExportSteps } from '@/components/export/ExportSteps';
 import { TOOLS } from '@/components/tools/toolRegistry';
 import { ErrorView } from '@/components/ui/ErrorView';
@@ -12,14 +13,7 @@ import { useLibrary } from '@/hooks/useLibrary';
 export default function ExportScreen(): ReactElement {
   const { repo } = useLibrary();
   const { document } = useDocumentSession();
-  const {
-    data: annotations,
-    error,
-    refetch,
-  } = useQuery({
-    queryKey: ['library', 'annotations', document.id],
-    queryFn: () => repo.annotations.listAnnotations(document.id),
-  });
+  const { data: annotations, error, refetch } = useQuery(createAnnotationsQuery(repo, document.id));
 
   // The form waits for the annotations, so that no export leaves them out unnoticed.
   if (annotations) return <ExportSteps annotations={annotations} />;

@@ -57,7 +57,7 @@ export default function WatermarkScreen(): ReactElement {
           textPreview && <WatermarkOverlay page={page} textPreview={textPreview} spec={spec} />
         }
       />
-      <JobSheet job={job} title="Adding watermark" icon={heading.icon} tone={heading.tone} />
+      <JobSheet job={job} {...heading} title="Adding watermark" />
       <DiscardSheet guard={guard} message="The watermark hasn't been added yet." />
     </ToolFrame>
   );

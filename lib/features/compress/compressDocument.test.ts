@@ -78,7 +78,7 @@ test.each([
   ['soft-masked and colour-keyed', [40], '/ColorSpace/DeviceGray/SMask 6 0 R/Mask[40 43]'],
   ['premultiplied', [10, 60, 110], '/ColorSpace/DeviceRGB/SMask 8 0 R'],
   ['stencil-masked', [20, 120, 220], '/ColorSpace/DeviceRGB/Mask 7 0 R'],
-])('a page with a %s Flate image keeps its look', async (_name, color, entries) => {
+])('a page with a %s Flate image renders the same', async (_name, color, entries) => {
   const source = await openPageWithImage(formatImage(color, entries));
 
   const copy = await compressToFraction(source, 0.6);

@@ -1,6 +1,6 @@
 import { planCompression } from './planCompression';
 
-test('planCompression leaves a document of exactly the limit alone', () => {
+test('planCompression does not compress a document of exactly the limit', () => {
   expect(planCompression(2_000_000, 2_000_000, null)).toEqual({ kind: 'alreadyUnder' });
 });
 

@@ -140,7 +140,7 @@ test("a scan's typed stamp is not added a second time", async () => {
 });
 
 test('a protected scan gives a protected, searchable copy', async () => {
-  const bytes = await encryptWithQpdf(await createScannedPdf([noteImage]), 'ten letters');
+  const bytes = encryptWithQpdf(await createScannedPdf([noteImage]), 'ten letters');
   const source = await openFixture(context, bytes, { password: 'ten letters' });
 
   const { document } = await recognizeText(context, source);

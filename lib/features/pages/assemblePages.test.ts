@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { PDFDocument } from 'pdf-lib';
 
 import { getArray, getDict, getDicts, getText } from '@/lib/pdf/objects';
+import { storeAnnotation } from '@/tests/support/annotationFixtures';
 import { readPageTexts, renderPagePixels } from '@/tests/support/inspectPdf';
 import { findChangedRect, findInkRect } from '@/tests/support/pixels';
 import { dumpPdfObjects, getQpdfProblems, runQpdf } from '@/tests/support/qpdf';
@@ -33,23 +34,14 @@ function mergeSources(...sources) {
   );
 }
 
-async function expectSameLook(copy, pageIndex, source) {
+async function expectSameRendering(copy, pageIndex, source) {
   const pixels = await renderPagePixels(copy.filePath, { pageIndex });
   expect(findChangedRect(await renderPagePixels(source.path), pixels)).toBeNull();
 }
 
 function saveHighlight(source, pageIndex, rect = { x: 0, y: 0, w: 1, h: 1 }) {
-  return context.repo.annotations.saveAnnotation({
-    id: context.services.createUuid(),
-    documentId: source.document.id,
-    pageIndex,
-    type: 'highlight',
-    rect,
-    lineRects: [rect],
-    color: '#FFFF00',
-    text: `Page ${pageIndex + 1} of ${source.document.title}`,
-    createdAt: '2026-01-01T00:00:00.000Z',
-  });
+  const text = `Page ${pageIndex + 1} of ${source.document.title}`;
+  return storeAnnotation(context, source.document, { pageIndex, rect, text });
 }
 
 describe('pages', () => {
@@ -73,7 +65,7 @@ describe('pages', () => {
 
     const copy = await assemblePages(context, source, listPages(source, [0], 90), 'edit_pages');
 
-    await expectSameLook(copy, 0, await openTextPdf(context, { pages: ['Text'] }));
+    await expectSameRendering(copy, 0, await openTextPdf(context, { pages: ['Text'] }));
   });
 
   test('more than 2000 pages are refused', async () => {
@@ -139,7 +131,7 @@ describe("the app's annotations", () => {
 
 describe('a deleted page', () => {
   /** Everything named "secret" belongs to the second page, and is also reachable from elsewhere. */
-  const ENTANGLED_PDF = {
+  const CROSS_LINKED_PDF = {
     tree: '/MediaBox[0 0 200 100]/Resources<</XObject<</Form 4 0 R>>>>',
     pages: [
       '/Annots[<</Subtype/Link/Rect[0 0 9 9]/Dest(secret-name)>>]',
@@ -159,7 +151,7 @@ describe('a deleted page', () => {
   };
 
   test('of the source leaves no trace', async () => {
-    const source = await openRawPdf(ENTANGLED_PDF);
+    const source = await openRawPdf(CROSS_LINKED_PDF);
 
     const copy = await assemblePages(context, source, listPages(source, [0]), 'extract_pages');
 
@@ -168,7 +160,7 @@ describe('a deleted page', () => {
 
   test('of a merged document leaves no trace', async () => {
     const source = await openTextPdf(context);
-    const pageList = [...listPages(source), ...listPages(await openRawPdf(ENTANGLED_PDF), [0])];
+    const pageList = [...listPages(source), ...listPages(await openRawPdf(CROSS_LINKED_PDF), [0])];
 
     const copy = await assemblePages(context, source, pageList, 'merge');
 
@@ -176,7 +168,7 @@ describe('a deleted page', () => {
   });
 
   test('leaves the outline items of the other pages', async () => {
-    const source = await openRawPdf(ENTANGLED_PDF);
+    const source = await openRawPdf(CROSS_LINKED_PDF);
 
     const copy = await assemblePages(context, source, listPages(source, [0]), 'edit_pages');
 
@@ -216,14 +208,14 @@ describe('a merge', () => {
     ]);
   });
 
-  test('keeps the look of fields whose names and font names clash', async () => {
+  test('keeps the appearance of fields whose names and font names clash', async () => {
     const first = await openForm('Ada', HELVETICA);
     const second = await openForm('Grace', HELVETICA.replace('Helvetica', 'Courier'));
 
     const copy = await mergeSources(first, second);
 
-    await expectSameLook(copy, 0, first);
-    await expectSameLook(copy, 1, second);
+    await expectSameRendering(copy, 0, first);
+    await expectSameRendering(copy, 1, second);
   });
 
   test('keeps fields of the same name separate', async () => {

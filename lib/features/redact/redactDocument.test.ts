@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { PDFDocument, PDFName, PDFString, rgb } from 'pdf-lib';
 
+import { storeAnnotation } from '@/tests/support/annotationFixtures';
 import { readPageTexts, renderPagePixels } from '@/tests/support/inspectPdf';
 import { createLeakPdf, hasSecret, SECRET_RECT } from '@/tests/support/leakFixtures';
 import { findInkRect, getMeanBrightness } from '@/tests/support/pixels';
@@ -30,17 +31,7 @@ function createTerm(text, exemptPageIndexes = []) {
 }
 
 function saveNote(source, text, rect) {
-  return context.repo.annotations.saveAnnotation({
-    id: text,
-    documentId: source.document.id,
-    pageIndex: 0,
-    type: 'note',
-    rect,
-    lineRects: [],
-    color: '#FACC15',
-    text,
-    createdAt: '2027-01-01T00:00:00.000Z',
-  });
+  return storeAnnotation(context, source.document, { type: 'note', rect, text });
 }
 
 async function listNoteTexts(document) {

@@ -24,7 +24,7 @@ export interface CreatedScan {
   isOcrUnavailable: boolean;
 }
 
-function checkPages({ services: { fileStore } }: JobContext, pages: ScanPage[]): void {
+function assertValidPages({ services: { fileStore } }: JobContext, pages: ScanPage[]): void {
   if (pages.length === 0) throw new RangeError('pages is empty');
   if (pages.length > MAX_SCAN_PAGE_COUNT) throw createPageCapError(pages.length);
   const sizeBytes = pages.reduce((sum, page) => sum + fileStore.getFileSize(page.imagePath), 0);
@@ -54,7 +54,7 @@ export async function createScanDocument(
   request: ScanRequest,
 ): Promise<CreatedScan> {
   const { pages, title, ocrRequested, operation } = request;
-  checkPages(context, pages);
+  assertValidPages(context, pages);
   return withTemporaryDirectory(context.services, async (directory) => {
     const imageOutput = {
       path: `${directory}/images.pdf`,

@@ -10,7 +10,6 @@ import { getStrokeBounds, smoothStroke, type Stroke, STROKE_WIDTH } from './stro
 /** Returns a form XObject that fills the unit square with the strokes, as vectors. */
 export function embedStrokes(pdf: PdfFile, strokes: Stroke[], color: string): PDFRef {
   const { left, top, width, height } = getStrokeBounds(strokes);
-
   const paths = strokes.map((stroke) => {
     const { start, curves } = smoothStroke(stroke);
     const curveOperators = curves.map((curve) => `${curve.join(' ')} c`);

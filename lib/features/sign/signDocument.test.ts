@@ -91,7 +91,7 @@ test('a drawn mark is written as vectors', async () => {
 
   const copy = await signDocument(context, source, [createPlacement(await createLetterMark())]);
 
-  expect(await dumpPdfObjects(copy.filePath)).not.toContain('/Subtype /Image');
+  expect(dumpPdfObjects(copy.filePath)).not.toContain('/Subtype /Image');
 });
 
 test('a tap on the pad is written as a dot in the colour of the pen', async () => {
@@ -139,7 +139,7 @@ test('a mark on all pages is on each, and is embedded once', async () => {
   for (const pageIndex of [0, 1, 2]) {
     expect(await findPageChange(source.document, copy, pageIndex)).not.toBeNull();
   }
-  expect((await dumpPdfObjects(copy.filePath)).match(/\/SMask/g)).toHaveLength(1);
+  expect(dumpPdfObjects(copy.filePath).match(/\/SMask/g)).toHaveLength(1);
 });
 
 test.each(['createTextField', 'createCheckBox'])(
@@ -174,7 +174,7 @@ test('the copy is a valid PDF with the Signed flag', async () => {
   const copy = await signDocument(context, source, placements);
 
   expect(copy).toMatchObject({ isSigned: true, parentId: source.document.id });
-  expect(await getQpdfProblems(copy.filePath)).toBe('');
+  expect(getQpdfProblems(copy.filePath)).toBe('');
 });
 
 test('the source file is unchanged', async () => {
@@ -192,7 +192,7 @@ test('the copy of a protected source needs the same password', async () => {
   const copy = await signDocument(context, source, [createPlacement(await createLetterMark())]);
 
   expect(copy.isEncrypted).toBe(true);
-  expect(await getEncryptionRevision(copy.filePath, 'ten letters')).toBe(6);
+  expect(getEncryptionRevision(copy.filePath, 'ten letters')).toBe(6);
 });
 
 test('a placement beyond the last page is rejected', async () => {

@@ -20,7 +20,7 @@ async function createRenderer(pdfOptions = { pageCount: 8 }, cacheLimits = undef
   };
 }
 
-function subscribe(renderer, request, priority = 'visible') {
+function subscribeToPage(renderer, request, priority = 'visible') {
   let unsubscribe;
   const result = new Promise((resolve) => {
     unsubscribe = renderer.subscribeToImage({ widthPx: 100, ...request }, priority, resolve);
@@ -30,7 +30,7 @@ function subscribe(renderer, request, priority = 'visible') {
 
 async function renderAndRelease(renderer, pageIndexes) {
   for (const pageIndex of pageIndexes) {
-    const { result, unsubscribe } = subscribe(renderer, { pageIndex });
+    const { result, unsubscribe } = subscribeToPage(renderer, { pageIndex });
     await result;
     unsubscribe();
   }
@@ -39,7 +39,7 @@ async function renderAndRelease(renderer, pageIndexes) {
 test('a page is rendered without measuring or rendering another', async () => {
   const { renderer, listRenderedPages, listMeasuredPages } = await createRenderer();
 
-  await subscribe(renderer, { pageIndex: 5 }).result;
+  await subscribeToPage(renderer, { pageIndex: 5 }).result;
 
   expect([listMeasuredPages(), listRenderedPages()]).toEqual([[5], [5]]);
 });
@@ -47,8 +47,8 @@ test('a page is rendered without measuring or rendering another', async () => {
 test('a visible page is rendered before a neighbour that subscribed earlier', async () => {
   const { renderer, listRenderedPages } = await createRenderer();
 
-  const neighbour = subscribe(renderer, { pageIndex: 1 }, 'neighbour');
-  subscribe(renderer, { pageIndex: 2 });
+  const neighbour = subscribeToPage(renderer, { pageIndex: 1 }, 'neighbour');
+  subscribeToPage(renderer, { pageIndex: 2 });
   await neighbour.result;
 
   expect(listRenderedPages()).toEqual([2, 1]);
@@ -57,9 +57,9 @@ test('a visible page is rendered before a neighbour that subscribed earlier', as
 test('a page that scrolls away before its turn is not rendered', async () => {
   const { renderer, listRenderedPages } = await createRenderer();
 
-  const first = subscribe(renderer, { pageIndex: 0 });
-  const stale = subscribe(renderer, { pageIndex: 1 });
-  const last = subscribe(renderer, { pageIndex: 2 });
+  const first = subscribeToPage(renderer, { pageIndex: 0 });
+  const stale = subscribeToPage(renderer, { pageIndex: 1 });
+  const last = subscribeToPage(renderer, { pageIndex: 2 });
   stale.unsubscribe();
   await Promise.all([first.result, last.result]);
 
@@ -68,10 +68,10 @@ test('a page that scrolls away before its turn is not rendered', async () => {
 
 test('a page that scrolls away while it is measured is not rendered', async () => {
   const { renderer, listRenderedPages } = await createRenderer();
-  const stale = subscribe(renderer, { pageIndex: 0 });
+  const stale = subscribeToPage(renderer, { pageIndex: 0 });
   renderer.subscribeToPageSizes(stale.unsubscribe);
 
-  await subscribe(renderer, { pageIndex: 1 }).result;
+  await subscribeToPage(renderer, { pageIndex: 1 }).result;
 
   expect(listRenderedPages()).toEqual([1]);
 });
@@ -107,7 +107,7 @@ test('the least recently used image is evicted first', async () => {
 test('an image that is on screen is not evicted', async () => {
   const cacheLimits = { maxImageCount: 1, maxPixelCount: Infinity };
   const { renderer, fileStore } = await createRenderer(undefined, cacheLimits);
-  const image = await subscribe(renderer, { pageIndex: 0 }).result;
+  const image = await subscribeToPage(renderer, { pageIndex: 0 }).result;
 
   await renderAndRelease(renderer, [1, 2]);
 
@@ -119,7 +119,7 @@ test('a page that fails does not stop the next one', async () => {
   renderPage.mockRejectedValueOnce(new AppError('Corrupt', 'Cannot load page 0'));
 
   const results = await Promise.all(
-    [0, 1].map((pageIndex) => subscribe(renderer, { pageIndex }).result),
+    [0, 1].map((pageIndex) => subscribeToPage(renderer, { pageIndex }).result),
   );
 
   expect(results).toEqual(['failed', expect.objectContaining({ path: expect.any(String) })]);
@@ -129,7 +129,7 @@ test('a region is rendered at the full displayed resolution', async () => {
   const { renderer } = await createRenderer({ pages: [{ text: 'A', sizePt: [600, 800] }] });
   const region = { x: 0.25, y: 0.5, w: 0.25, h: 0.125 };
 
-  const image = await subscribe(renderer, { pageIndex: 0, widthPx: 4200, region }).result;
+  const image = await subscribeToPage(renderer, { pageIndex: 0, widthPx: 4200, region }).result;
 
   expect(await readImagePixels(image.path)).toMatchObject({ widthPx: 1050, heightPx: 700 });
 });
@@ -137,7 +137,7 @@ test('a region is rendered at the full displayed resolution', async () => {
 test('the image of a very long page fits a texture', async () => {
   const { renderer } = await createRenderer({ pages: [{ text: 'A', sizePt: [200, 14400] }] });
 
-  const image = await subscribe(renderer, { pageIndex: 0, widthPx: 1080 }).result;
+  const image = await subscribeToPage(renderer, { pageIndex: 0, widthPx: 1080 }).result;
 
   expect((await readImagePixels(image.path)).heightPx).toBe(4096);
 });

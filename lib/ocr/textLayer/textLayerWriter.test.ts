@@ -52,7 +52,7 @@ function findRect(characters, query: string) {
   return getLineRects(characters, findMatches(characters.text, query)[0])[0];
 }
 
-function closeToRect(rect) {
+function matchCloseRect(rect) {
   return Object.fromEntries(
     Object.entries(rect).map(([key, value]) => [key, expect.closeTo(value)]),
   );
@@ -61,7 +61,7 @@ function closeToRect(rect) {
 test('the layer is valid PDF', async () => {
   const { path } = await writeLayer([LEVEL_LINE]);
 
-  expect(await getQpdfProblems(path)).toBe('');
+  expect(getQpdfProblems(path)).toBe('');
 });
 
 test('the layer is invisible', async () => {
@@ -98,7 +98,7 @@ test.each([0, 90, 180, 270])(
     });
 
     expect(findRect(characters, 'gęślą')).toEqual(
-      closeToRect({ x: 0.35, y: 0.3, w: 0.1, h: 0.03 }),
+      matchCloseRect({ x: 0.35, y: 0.3, w: 0.1, h: 0.03 }),
     );
   },
 );
@@ -106,18 +106,22 @@ test.each([0, 90, 180, 270])(
 test('a sideways word has its printed position', async () => {
   const { characters } = await writeLayer([UPWARD_LINE]);
 
-  expect(findRect(characters, 'gęślą')).toEqual(closeToRect({ x: 0.3, y: 0.45, w: 0.03, h: 0.1 }));
+  expect(findRect(characters, 'gęślą')).toEqual(
+    matchCloseRect({ x: 0.3, y: 0.45, w: 0.03, h: 0.1 }),
+  );
 });
 
 test('an upside-down word has its printed position', async () => {
   const { characters } = await writeLayer([UPSIDE_DOWN_LINE]);
 
-  expect(findRect(characters, 'gęślą')).toEqual(closeToRect({ x: 0.45, y: 0.3, w: 0.1, h: 0.03 }));
+  expect(findRect(characters, 'gęślą')).toEqual(
+    matchCloseRect({ x: 0.45, y: 0.3, w: 0.1, h: 0.03 }),
+  );
 });
 
 test('getPageCharacters locates part of a word as the layer does', async () => {
   const { characters } = await writeLayer([LEVEL_LINE]);
 
-  const expectedRect = closeToRect(findRect(characters, 'żół'));
+  const expectedRect = matchCloseRect(findRect(characters, 'żół'));
   expect(findRect(getPageCharacters([LEVEL_LINE]), 'żół')).toEqual(expectedRect);
 });

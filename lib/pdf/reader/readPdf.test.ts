@@ -159,7 +159,7 @@ describe('damage', () => {
 });
 
 describe('limits', () => {
-  const inflationBomb = deflateSync(Buffer.alloc(40_000_000));
+  const oversizedDeflateData = deflateSync(Buffer.alloc(40_000_000));
 
   test.each([
     ['a cyclic page tree', createRawPdf({ objects: { 2: '<</Count 1/Kids[2 0 R]>>' } })],
@@ -173,7 +173,7 @@ describe('limits', () => {
       'an object stream that inflates enormously',
       moveValueToObjectStream(
         createPdfWithValue('0'),
-        formatStream(inflationBomb, '/Filter/FlateDecode'),
+        formatStream(oversizedDeflateData, '/Filter/FlateDecode'),
       ),
     ],
   ])('%s is too complex', async (_name, file) => {

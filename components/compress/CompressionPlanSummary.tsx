@@ -7,18 +7,18 @@ import { formatFileSize } from '@/lib/text/format';
 
 import { SizeComparison } from './SizeComparison';
 
-interface CompressionOutlookProps {
+interface CompressionPlanSummaryProps {
   plan: CompressionPlan;
   sizeBytes: number;
   limitBytes: number;
 }
 
 /** Says what the chosen limit means for the document. */
-export function CompressionOutlook({
+export function CompressionPlanSummary({
   plan,
   sizeBytes,
   limitBytes,
-}: CompressionOutlookProps): ReactNode {
+}: CompressionPlanSummaryProps): ReactNode {
   const limit = formatSizeLimit(limitBytes);
   const currentSize = { label: 'Now', size: formatFileSize(sizeBytes) };
   switch (plan.kind) {

@@ -5,7 +5,7 @@ import type { InferenceRuntime } from '@/lib/services/inferenceRuntime';
 const outputsByKey = new Map();
 
 /** Runs the real models once per distinct input, because the fault tests repeat each job many times. */
-export function recordInference(runtime: InferenceRuntime): InferenceRuntime {
+export function memoizeInference(runtime: InferenceRuntime): InferenceRuntime {
   return {
     createSession: async (modelName) => ({
       async run(inputs) {
