@@ -13,7 +13,7 @@ const TEXT = 'BT /F 9 Tf (text) Tj ET';
 const INVISIBLE_TEXT = 'BT 3 Tr /F 9 Tf (text) Tj ET';
 
 async function inspectContent(content, formContent = '') {
-  const xObjects = '/Scan 4 0 R/Sharp 5 0 R/Form 6 0 R';
+  const xObjects = '/Scan 4 0 R/Sharp 5 0 R/Form 6 0 R/Mark 7 0 R';
   const pdf = await readRawPdf(
     createRawPdf({
       pages: [`/Contents 3 0 R/Resources<</Font<</F ${HELVETICA}>>/XObject<<${xObjects}>>>>`],
@@ -22,6 +22,7 @@ async function inspectContent(content, formContent = '') {
         4: formatStream('', '/Subtype/Image/Width 400/Height 200'),
         5: formatStream('', '/Subtype/Image/Width 1200/Height 600'),
         6: formatStream(formContent, '/Subtype/Form/Matrix[2 0 0 2 0 0]'),
+        7: formatStream('', '/Subtype/Image/Width 400/Height 200/SMask 4 0 R'),
       },
     }),
   );
@@ -42,6 +43,7 @@ test.each([
 test.each([
   ['only text', TEXT],
   ['a logo', `q 20 0 0 20 0 0 cm /Scan Do Q ${TEXT}`],
+  ['two large watermarks', `${TEXT} 160 0 0 40 20 30 cm /Mark Do /Mark Do`],
   ['an image that is mostly outside it', '200 0 0 100 150 0 cm /Scan Do'],
 ])('a page with %s is not scanned', async (_name, content) => {
   expect(await inspectContent(content)).toMatchObject({ isScanned: false, hasTextLayer: false });

@@ -45,7 +45,10 @@ export async function inspectPage(page: PdfPage, control: JobControl): Promise<P
     },
     onImage(image) {
       const coverage = getCoverage(image, box);
-      totalCoverage += coverage;
+      // The strips of a scan add up. Translucent images, such as watermarks, lie over each other.
+      totalCoverage = image.hasSoftMask
+        ? Math.max(totalCoverage, coverage)
+        : totalCoverage + coverage;
       hasHiddenText ||= coverage >= MIN_HIDING_COVERAGE && textCount >= MIN_HIDDEN_TEXT_COUNT;
       if (coverage === 0) return;
       const { widthPx, heightPx } = image;

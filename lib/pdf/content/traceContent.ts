@@ -4,7 +4,7 @@ import type { PixelSize } from '@/lib/model/geometry';
 import type { JobControl } from '@/lib/model/job';
 import { assertWithinLimit } from '@/lib/pdf/limits';
 import { IDENTITY_MATRIX, multiplyMatrices, type Matrix } from '@/lib/pdf/matrix';
-import { getDict, getName, getNumber, getNumbers } from '@/lib/pdf/objects';
+import { getDict, getName, getNumber, getNumbers, getStream } from '@/lib/pdf/objects';
 import type { PdfPage } from '@/lib/pdf/pdfFile';
 import { parseName } from '@/lib/pdf/syntax/parseObject';
 
@@ -15,6 +15,7 @@ import { visitOperations } from './visitOperations';
 export interface PaintedImage extends PixelSize {
   /** Maps the unit square to the page's user space. */
   matrix: Matrix;
+  hasSoftMask: boolean;
 }
 
 interface ContentListener {
@@ -75,6 +76,7 @@ export async function traceContent(
       widthPx: getNumber(xObject.dict, 'Width') ?? 0,
       heightPx: getNumber(xObject.dict, 'Height') ?? 0,
       matrix: state.matrix,
+      hasSoftMask: getStream(xObject.dict, 'SMask') !== undefined,
     });
   }
 
@@ -114,5 +116,6 @@ function getInlineImage(tokens: string[], matrix: Matrix): PaintedImage {
     widthPx: Number(getInlineImageValue(tokens, '/W', '/Width')) || 0,
     heightPx: Number(getInlineImageValue(tokens, '/H', '/Height')) || 0,
     matrix,
+    hasSoftMask: false,
   };
 }
