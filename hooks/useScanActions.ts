@@ -55,10 +55,12 @@ export function useScanActions(): ScanActions {
     hideToast();
     job.start(
       async (context) => {
-        const added = await createPages(context, keptPageCount);
+        const added = await createPages(context, countKeptPages(replacedPageId));
         if (added.pages.length > 0) {
           store.getState().addPages(added.pages, operation, replacedPageId ?? null);
         }
+        // The failure sheet's retry prepares the remaining images.
+        if (added.hasPendingImages) throw added.failure;
         return added;
       },
       {

@@ -21,13 +21,18 @@ describeFaults('importPdf', async (context) => {
   return () => importPdf(context, file, async () => null);
 });
 
-describeFaults('addScanPages', async (context) => {
-  const imagePath = await writeImageFile(context);
-  return async () => {
-    const { failure } = await addScanPages(context, [imagePath], 0);
-    if (failure) throw failure;
-  };
-});
+// After the other faults the image stays, which addScanPages.test.ts covers.
+describeFaults(
+  'addScanPages',
+  async (context) => {
+    const imagePath = await writeImageFile(context);
+    return async () => {
+      const { failure } = await addScanPages(context, [imagePath], 0);
+      if (failure) throw failure;
+    };
+  },
+  ['cancel', 'killed process'],
+);
 
 describeFaults('createScanDocument', async (context) => {
   const { pages } = await addScanPages(context, [await writeImageFile(context)], 0);

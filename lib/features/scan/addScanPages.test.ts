@@ -1,9 +1,13 @@
 import { readFileSync } from 'node:fs';
 
+import { AppError } from '@/lib/model/errors';
 import { createSolidImage } from '@/tests/support/imageFixtures';
 import { getPixelColor, readImagePixels } from '@/tests/support/pixels';
 import { addTestImages, createNumberedImages } from '@/tests/support/scanPages';
 import { createTestContext } from '@/tests/support/testLibrary';
+import { writeTestFile } from '@/tests/support/testServices';
+
+import { addScanPages, recoverPendingPages } from './addScanPages';
 
 let context;
 beforeEach(async () => {
@@ -57,4 +61,37 @@ test('addScanPages keeps the images around an unreadable one', async () => {
 
   expect(pages.map(({ width }) => width)).toEqual([10, 20]);
   expect(failure).toMatchObject({ code: 'Corrupt' });
+});
+
+test.each([
+  ['a full disk', new AppError('LowStorage', 'The disk is full')],
+  ['an unexpected failure', new Error('The codec failed')],
+])('a repeat of addScanPages prepares the image that %s left pending', async (_name, error) => {
+  const images = await createNumberedImages(2);
+  const paths = images.map((image, index) =>
+    writeTestFile(context.services, image, `${index}.jpg`),
+  );
+  jest.spyOn(context.services.imageCodec, 'decodeImage').mockRejectedValueOnce(error);
+  expect(await addScanPages(context, paths, 0)).toMatchObject({
+    failure: error,
+    hasPendingImages: true,
+  });
+
+  const { pages } = await addScanPages(context, paths, 1);
+
+  expect(pages.map(({ width }) => width)).toEqual([10]);
+});
+
+test('recoverPendingPages keeps the images until the disk has room', async () => {
+  const { imageCodec } = context.services;
+  const decodeImage = jest
+    .spyOn(imageCodec, 'decodeImage')
+    .mockRejectedValue(new AppError('LowStorage', 'The disk is full'));
+  await addTestImages(context, await createNumberedImages(2));
+  await recoverPendingPages(context.services);
+  decodeImage.mockRestore();
+
+  const { pages } = await recoverPendingPages(context.services);
+
+  expect(pages.map(({ width }) => width)).toEqual([10, 20]);
 });

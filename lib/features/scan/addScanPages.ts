@@ -21,11 +21,30 @@ export interface AddedScanPages {
   pages: ScanPage[];
   /** Why some images were left out, or null when none was. */
   failure: unknown;
+  /** True when images wait for a repeat of the call, or else for the next start. */
+  hasPendingImages?: boolean;
 }
 
 /** Holds the scanner's and the picker's files until each has become a page. */
 function getPendingDirectory(services: Services): string {
   return `${getScanDirectory(services)}/pending`;
+}
+
+/**
+ * Start-up empties the cache, so every file leaves it before the slow work begins. Returns the paths
+ * of the files that are pending, including those that an earlier call moved.
+ */
+async function moveToPendingDirectory(services: Services, imagePaths: string[]): Promise<string[]> {
+  const { fileStore } = services;
+  const basePath = `${getPendingDirectory(services)}/${imagePaths[0]?.split('/').at(-1)}`;
+  const pendingPaths: string[] = [];
+  fileStore.createDirectory(getPendingDirectory(services));
+  for (const [index, imagePath] of imagePaths.entries()) {
+    const pendingPath = `${basePath}-${String(index).padStart(2, '0')}`;
+    if (fileStore.hasFile(imagePath)) await fileStore.moveFile(imagePath, pendingPath);
+    if (fileStore.hasFile(pendingPath)) pendingPaths.push(pendingPath);
+  }
+  return pendingPaths;
 }
 
 /** `fetchImage` puts the image at `path`. */
@@ -78,7 +97,11 @@ async function createScanPages<Image>(
   return { pages, failure };
 }
 
-/** Turns the scanner's or the picker's files into pages, up to the cap, and deletes those files. */
+/**
+ * Turns the scanner's or the picker's files into pages, up to the cap. A file may be the user's only
+ * copy, so it stays pending after a failure that need not recur, such as a full disk. A repeat of
+ * the call prepares the files that are still pending.
+ */
 export async function addScanPages(
   context: JobContext,
   imagePaths: string[],
@@ -86,23 +109,27 @@ export async function addScanPages(
 ): Promise<AddedScanPages> {
   const { services } = context;
   const { fileStore } = services;
-  const basePath = `${getPendingDirectory(services)}/${Date.now()}-${services.createUuid()}`;
-  const pendingPaths: string[] = [];
-  try {
-    // Start-up empties the cache, so every file leaves it before the slow work begins.
-    fileStore.createDirectory(getPendingDirectory(services));
-    for (const [index, imagePath] of imagePaths.entries()) {
-      const pendingPath = `${basePath}-${String(index).padStart(2, '0')}`;
-      await fileStore.moveFile(imagePath, pendingPath);
-      pendingPaths.push(pendingPath);
-    }
-    return await createScanPages(context, pendingPaths, currentPageCount, async (pendingPath) => {
+  const pendingPaths = await moveToPendingDirectory(services, imagePaths);
+  const failedPaths = new Set<string>();
+
+  async function createPage(pendingPath: string): Promise<ScanPage> {
+    try {
       const page = await createScanPage(services, (path) => fileStore.copyFile(pendingPath, path));
       fileStore.deletePath(pendingPath);
       return page;
-    });
+    } catch (error) {
+      if (!hasErrorCode(error, 'Corrupt')) failedPaths.add(pendingPath);
+      throw error;
+    }
+  }
+
+  let keptPaths = new Set<string>();
+  try {
+    const added = await createScanPages(context, pendingPaths, currentPageCount, createPage);
+    keptPaths = failedPaths;
+    return { ...added, hasPendingImages: keptPaths.size > 0 };
   } finally {
-    for (const path of [...imagePaths, ...pendingPaths]) fileStore.deletePath(path);
+    for (const path of pendingPaths) if (!keptPaths.has(path)) fileStore.deletePath(path);
   }
 }
 
@@ -117,20 +144,27 @@ export function addIncomingScanPages(
   );
 }
 
-/** Finishes an `addScanPages` that a killed process interrupted. Call it before any other. */
+/** Prepares the images that an earlier process left pending. Call it before `addScanPages`. */
 export async function recoverPendingPages(services: Services): Promise<AddedScanPages> {
   const { fileStore } = services;
   const directory = getPendingDirectory(services);
   const result: AddedScanPages = { pages: [], failure: null };
+  // An image waits here while it decodes, so that one which crashes the decoder does so only once.
+  const attemptPath = `${getScanDirectory(services)}/attempt`;
+  fileStore.deletePath(attemptPath);
   for (const name of fileStore.listDirectory(directory).sort()) {
-    // A move, not a copy: an image that crashes the decoder must not do so at every start.
-    const moveImage = (path: string): Promise<void> =>
-      fileStore.moveFile(`${directory}/${name}`, path);
+    const pendingPath = `${directory}/${name}`;
     try {
-      result.pages.push(await createScanPage(services, moveImage));
+      await fileStore.moveFile(pendingPath, attemptPath);
+      result.pages.push(
+        await createScanPage(services, (path) => fileStore.copyFile(attemptPath, path)),
+      );
     } catch (error) {
       result.failure = error;
+      const isRetriable = hasErrorCode(error, 'LowStorage') && fileStore.hasFile(attemptPath);
+      if (isRetriable) await fileStore.moveFile(attemptPath, pendingPath);
     }
+    fileStore.deletePath(attemptPath);
   }
   return result;
 }
