@@ -8,17 +8,14 @@ import { useLibrary } from './useLibrary';
 const QUERY_NAME = 'certificate-signature';
 
 /** Returns null until the check ends, and false for an unreadable file, which fails in its job. */
-export function useHasCertificateSignature(source: OpenDocument | null): boolean | null {
+export function useHasCertificateSignature(source: OpenDocument): boolean | null {
   const library = useLibrary();
   const { data, isPending } = useQuery({
-    queryKey: [QUERY_NAME, source?.document.id],
-    enabled: source !== null,
-    // A cached query would retain this function, and through it the password.
-    gcTime: 0,
+    queryKey: [QUERY_NAME, source.document.id],
     queryFn: async ({ signal }) => {
       const { detectCertificateSignature } =
         await import('@/lib/features/viewer/detectCertificateSignature');
-      return source && detectCertificateSignature(createJobContext(library, { signal }), source);
+      return detectCertificateSignature(createJobContext(library, { signal }), source);
     },
   });
   return isPending ? null : data === true;

@@ -16,7 +16,7 @@ interface DocumentGateProps {
   children: ReactNode;
 }
 
-/** Mounts a document route once its document is open, and shows what is in the way until then. */
+/** Mounts a document route once its document is open, and shows the loading, error or unlock state until then. */
 export function DocumentGate({ routeName, children }: DocumentGateProps): ReactNode {
   const state = use(OpeningStateContext);
   const { returnToLibrary } = useDocumentNavigation();

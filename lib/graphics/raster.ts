@@ -64,3 +64,10 @@ export async function withRaster<Result>(
     image.dispose();
   }
 }
+
+/** Decodes the file once. The lazy image of `decodeRaster` is decoded again for each read. */
+export function decodeRasterEagerly(graphics: Graphics, bytes: Uint8Array): Promise<SkImage> {
+  return withRaster(decodeRaster(graphics, bytes), (lazyImage) =>
+    drawRaster(graphics, getRasterSize(lazyImage), (canvas) => canvas.drawImage(lazyImage, 0, 0)),
+  );
+}

@@ -1,9 +1,9 @@
-import { getRasterSize, withRaster } from '@/lib/graphics/raster';
+import { decodeRasterEagerly, getRasterSize, withRaster } from '@/lib/graphics/raster';
 import type { Services } from '@/lib/services/services';
 
 import { hasEnoughPixels, type ImageQuality, rateImageQuality } from './imageQuality';
 import { measureTiles } from './measureTiles';
-import { decodePageRaster, reducePageRaster } from './pageRaster';
+import { reducePageRaster } from './pageRaster';
 
 /** Applies the quality gate to an upright JPEG or PNG file. */
 export async function checkImageQuality(
@@ -14,7 +14,7 @@ export async function checkImageQuality(
   const session = await inferenceRuntime.createSession('quality-tiles');
   try {
     const bytes = await services.fileStore.readFile(imagePath);
-    return await withRaster(await decodePageRaster(graphics, bytes), async (page) => {
+    return await withRaster(await decodeRasterEagerly(graphics, bytes), async (page) => {
       await services.yieldToEventLoop();
       const tiles = await withRaster(reducePageRaster(graphics, page), (reducedPage) =>
         measureTiles(graphics, session, reducedPage),

@@ -1,6 +1,6 @@
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
-import { decodeRaster, drawRaster, getRasterSize, withRaster } from '@/lib/graphics/raster';
+import { drawRaster, getRasterSize } from '@/lib/graphics/raster';
 import { AppError } from '@/lib/model/errors';
 import type { PixelRect, PixelSize } from '@/lib/model/geometry';
 import { limitLongSide } from '@/lib/model/pixelSize';
@@ -11,13 +11,6 @@ import type { InputTensor } from '@/lib/services/inferenceRuntime';
 export const TILE_SIDE_PX = 32;
 /** At 960, word recall on 7 pt print falls to 92%. */
 const REDUCED_LONG_SIDE_PX = 1280;
-
-/** Decodes the file once. Skia's lazy image would be decoded per draw when it exceeds the cache. */
-export function decodePageRaster(graphics: Graphics, bytes: Uint8Array): Promise<SkImage> {
-  return withRaster(decodeRaster(graphics, bytes), (lazyImage) =>
-    drawRaster(graphics, getRasterSize(lazyImage), (canvas) => canvas.drawImage(lazyImage, 0, 0)),
-  );
-}
 
 /** Draws `image` on white, through the transform that `applyTransform` sets on the canvas. */
 export function resampleRaster(

@@ -1,4 +1,4 @@
-import { withRaster } from '@/lib/graphics/raster';
+import { decodeRasterEagerly, withRaster } from '@/lib/graphics/raster';
 import { type ErrorCode, hasErrorCode } from '@/lib/model/errors';
 import type { PixelSize } from '@/lib/model/geometry';
 import type { PageOcrResult } from '@/lib/model/ocrResult';
@@ -10,7 +10,6 @@ import { getPage, type PdfFile } from '@/lib/pdf/pdfFile';
 import { findPageJpeg } from './findPageJpeg';
 import { getRenderSize } from './getRenderSize';
 import { type OcrModels, withOcrModels } from './models';
-import { decodePageRaster } from './pageRaster';
 import type { PageTextLine } from './pageTextLine';
 import {
   createUnreadRecognition,
@@ -71,7 +70,7 @@ export function withPageRecognizer<Result>(
     const models = await getModels();
     const pageJpeg = await findPageJpeg(page, size, context);
     const bytes = pageJpeg?.getContents() ?? (await renderPage(pageIndex, size));
-    return withRaster(await decodePageRaster(services.graphics, bytes), (image) =>
+    return withRaster(await decodeRasterEagerly(services.graphics, bytes), (image) =>
       recognizeImage(context, models, image),
     );
   }

@@ -4,7 +4,7 @@ import type { JobContext } from '@/lib/documents/context';
 import type { OpenPdfFile } from '@/lib/documents/openPdfFile';
 import { readPageText } from '@/lib/documents/readPageText';
 import { withTemporaryDirectory } from '@/lib/documents/temporaryFiles';
-import { decodeRaster, drawRaster, withRaster } from '@/lib/graphics/raster';
+import { decodeRasterEagerly, withRaster } from '@/lib/graphics/raster';
 import { AppError } from '@/lib/model/errors';
 import { uniteRects, type PixelRect } from '@/lib/model/geometry';
 
@@ -66,11 +66,7 @@ async function verifyMarks(
     pageHeightPx: size.heightPx,
     region,
   });
-  // An encoded image is decoded again for each read, so it is drawn into pixels once.
-  const pixels = await withRaster(
-    decodeRaster(graphics, await fileStore.readFile(outputPath)),
-    (image) => drawRaster(graphics, region, (canvas) => canvas.drawImage(image, 0, 0)),
-  );
+  const pixels = await decodeRasterEagerly(graphics, await fileStore.readFile(outputPath));
   await withRaster(pixels, async (image) => {
     for (const rect of rects) {
       const area = roundRectOutwards(rect, size);

@@ -85,7 +85,7 @@ test('all pages share one image and its mask', async () => {
 
   const copy = await watermarkDocument(context, source, SPEC);
 
-  expect((await dumpPdfObjects(copy.filePath)).match(/\/Subtype \/Image/g)).toHaveLength(2);
+  expect(dumpPdfObjects(copy.filePath).match(/\/Subtype \/Image/g)).toHaveLength(2);
 });
 
 test('the copy is a valid PDF with the text of the source', async () => {
@@ -93,7 +93,7 @@ test('the copy is a valid PDF with the text of the source', async () => {
 
   const copy = await watermarkDocument(context, source, SPEC);
 
-  expect(await getQpdfProblems(copy.filePath)).toBe('');
+  expect(getQpdfProblems(copy.filePath)).toBe('');
   expect(await readPageTexts(copy.filePath)).toEqual(['Rent', 'Deposit']);
 });
 
@@ -112,7 +112,7 @@ test('the copy of a protected source needs the same password', async () => {
   const copy = await watermarkDocument(context, source, SPEC);
 
   expect(copy).toMatchObject({ isEncrypted: true, isWatermarked: true });
-  expect(await getEncryptionRevision(copy.filePath, 'ten letters')).toBe(6);
+  expect(getEncryptionRevision(copy.filePath, 'ten letters')).toBe(6);
 });
 
 test('cancelling stops within one page', async () => {
