@@ -91,8 +91,9 @@ export class Touch {
 
   /** Each item of `positions` holds one point for each finger. */
   private async moveFingers(positions: Point[][], { holdMs = 0, restMs = REST_DURATION_MS } = {}) {
-    await this.dispatch('touchStart', positions[0]);
-    await sleep(holdMs);
+    // Waiting for the touch to be handled could turn a swipe into a hold on a busy machine.
+    const touchStart = this.dispatch('touchStart', positions[0]);
+    if (holdMs > 0) await touchStart.then(() => sleep(holdMs));
     for (let index = 1; index < positions.length; index++) {
       for (let moveNumber = 1; moveNumber <= MOVE_COUNT; moveNumber++) {
         const points = positions[index].map((end, finger) =>
@@ -102,7 +103,7 @@ export class Touch {
       }
     }
     await sleep(restMs);
-    await this.dispatch('touchEnd', []);
+    await Promise.all([touchStart, this.dispatch('touchEnd', [])]);
   }
 
   private dispatch(type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel', points: Point[]) {
