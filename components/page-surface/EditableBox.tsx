@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use, useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 
@@ -10,9 +10,9 @@ import type { PagePoint, PageRect } from '@/lib/model/geometry';
 
 import { TAP_SLOP_DP } from './createViewportGestures';
 import { OverlayButton } from './OverlayButton';
+import { SurfacePansContext } from './surfacePans';
 import type { DisplayedPage } from './types';
 
-/** Below the surface's own threshold, so that a drag on the box wins over scrolling and drawing. */
 const DRAG_SLOP_DP = 2;
 const HANDLE_SIZE = 24;
 /** How far a handle's touch target reaches into the box. The rest lies outside it. */
@@ -61,6 +61,7 @@ function HandleIcon({ icon, color }: { icon: IconName; color: string }): ReactNo
 export function EditableBox(props: EditableBoxProps): ReactNode {
   const { page, rect, label, color, isSelected, onSelect, onChange, onDelete } = props;
   const [draftRect, setDraftRect] = useState<PageRect | null>(null);
+  const surfacePans = use(SurfacePansContext);
   const resize = props.hasFixedAspectRatio ? scaleRect : resizeRect;
 
   function createDrag(edit: RectEdit): PanGesture {
@@ -71,6 +72,7 @@ export function EditableBox(props: EditableBoxProps): ReactNode {
       .enabled(isSelected)
       .maxPointers(1)
       .minDistance(DRAG_SLOP_DP)
+      .blocksExternalGesture(...surfacePans)
       .onUpdate((event) => setDraftRect(editRect(event)))
       .onEnd((event, isCompleted) => {
         if (isCompleted) onChange(editRect(event));

@@ -20,6 +20,7 @@ import { DraftRect } from './DraftRect';
 import { PAGE_CONTROLS_HEIGHT, PageControls } from './PageControls';
 import { PageView } from './PageView';
 import { ScrollIndicator } from './ScrollIndicator';
+import { SurfacePansContext } from './surfacePans';
 import { createSurfaceStore, type SurfaceMode } from './surfaceStore';
 import type { DisplayedPage, DrawingMode, PageLocation, PageSurfaceHandle } from './types';
 import { useAnimatedViewport } from './useAnimatedViewport';
@@ -77,7 +78,7 @@ export function PageSurface({
   const { resizeSurface, applyPageSize } = store.getState();
   const viewport = useAnimatedViewport(store);
   const commands = useSurfaceCommands(store, viewport);
-  const { gesture, draft } = useSurfaceGesture(store, viewport, drawing, onTap);
+  const { gesture, pans, draft } = useSurfaceGesture(store, viewport, drawing, onTap);
 
   useEffect(() => renderer.subscribeToPageSizes(applyPageSize), [renderer, applyPageSize]);
 
@@ -88,16 +89,16 @@ export function PageSurface({
 
   const renderPageOverlay = useCallback(
     (page: DisplayedPage) => (
-      <>
+      <SurfacePansContext value={pans}>
         {renderOverlay?.(page)}
         {drawing &&
           draft?.pageIndex === page.pageIndex &&
           (drawing.renderDraft?.(draft, page) ?? (
             <DraftRect rect={draft.rect} color={drawing.color} />
           ))}
-      </>
+      </SurfacePansContext>
     ),
-    [renderOverlay, drawing, draft],
+    [renderOverlay, pans, drawing, draft],
   );
 
   const imageWidthPx = PixelRatio.getPixelSizeForLayoutSize(

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
+import { type ComposedGesture, Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
@@ -30,20 +30,20 @@ function createDragTracker(store: SurfaceStore): {
   };
 }
 
-/** Returns the surface's gesture, and the drag that is being drawn. */
+/** Returns the surface's gesture, its pan gestures, and the drag that is being drawn. */
 export function useSurfaceGesture(
   store: SurfaceStore,
   viewport: AnimatedViewport,
   drawing: DrawingMode | undefined,
   onTap: ((location: PageLocation) => void) | undefined,
-): { gesture: ComposedGesture; draft: PageDrag | null } {
+): { gesture: ComposedGesture; pans: PanGesture[]; draft: PageDrag | null } {
   const bounds = useStore(store, (state) => state.bounds);
   const [{ beginDrag, getDrag }] = useState(() => createDragTracker(store));
   const focalPoint = useSharedValue<SurfacePoint>({ x: 0, y: 0 });
   const [draft, setDraft] = useState<PageDrag | null>(null);
 
   // Each frame of a drag renders the draft, and must not send the gestures to the UI thread again.
-  const gesture = useMemo(() => {
+  const gestures = useMemo(() => {
     const { scroll, pinch, doubleTap } = createViewportGestures(
       viewport,
       focalPoint,
@@ -73,11 +73,12 @@ export function useSurfaceGesture(
         if (isInsidePage) onTap?.({ pageIndex: row.pageIndex, point });
       });
 
-    return Gesture.Race(
+    const gesture = Gesture.Race(
       Gesture.Simultaneous(scroll, pinch, draw),
       Gesture.Exclusive(doubleTap, tap),
     );
+    return { gesture, pans: [scroll, draw] };
   }, [store, viewport, focalPoint, bounds, drawing, onTap, beginDrag, getDrag]);
 
-  return { gesture, draft };
+  return { ...gestures, draft };
 }

@@ -2,7 +2,6 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, test } from '@/tests/support/browser/fixtures';
 import {
-  dragMark,
   drawSignature,
   getRectOnPage,
   goToPage,
@@ -83,7 +82,7 @@ test('a lease gets initials on every page, a signature and a date in one pass', 
   // A tap takes effect once it can no longer become a double tap.
   await expect.poll(async () => (await getMarkRect(page, 12, 'Signature')).y).toBeLessThan(0.3);
   await toolbar.getByRole('button', { name: 'Date' }).tap();
-  await dragMark(touch, getMark(page, 12, 'Date'), await getPointIn(lastPage, { x: 0.8, y: 0.1 }));
+  await touch.drag(getMark(page, 12, 'Date'), await getPointIn(lastPage, { x: 0.8, y: 0.1 }));
   await toolbar.getByRole('button', { name: 'Initials' }).tap();
   await typeSignature(page, 'Your initials', 'AS');
   await tapButton(page, 'Place on page');

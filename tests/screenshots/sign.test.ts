@@ -1,5 +1,4 @@
 import {
-  dragMark,
   drawSignature,
   goToPage,
   tapButton,
@@ -48,7 +47,7 @@ test('sign: place and export', async ({ app, page, touch, capture }) => {
   await goToPage(page, 12);
   const lastPage = page.getByTestId('page-12');
   const getMark = (name: string) => lastPage.getByRole('button', { name, exact: true });
-  await dragMark(touch, getMark('Signature'), await getPointIn(lastPage, { x: 0.28, y: 0.25 }));
+  await touch.drag(getMark('Signature'), await getPointIn(lastPage, { x: 0.28, y: 0.25 }));
   await capture('sign-place');
 
   const toolbar = page.getByRole('toolbar');
@@ -59,7 +58,7 @@ test('sign: place and export', async ({ app, page, touch, capture }) => {
   await tapButton(page, 'Place on page');
   await tapButton(page, 'All pages');
   await toolbar.getByRole('button', { name: 'Date' }).tap();
-  await dragMark(touch, getMark('Date'), await getPointIn(lastPage, { x: 0.8, y: 0.27 }));
+  await touch.drag(getMark('Date'), await getPointIn(lastPage, { x: 0.8, y: 0.27 }));
   await capture('sign-place-several');
   await app.setFontScale(1.3);
   await capture('sign-place-large-text');
