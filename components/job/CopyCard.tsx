@@ -5,12 +5,10 @@ import { summarizeDocument } from '@/components/library/summarizeDocument';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { useSaveDocument } from '@/hooks/useSaveDocument';
 import type { Document } from '@/lib/model/document';
 
 /** The copy that a tool created, with a button that saves it outside the app. */
-export function CopyCard({ copy }: { copy: Document }): ReactNode {
-  const saveDocument = useSaveDocument();
+export function CopyCard({ copy, onSave }: { copy: Document; onSave(): void }): ReactNode {
   return (
     <RowGroup>
       <ListRow
@@ -18,12 +16,7 @@ export function CopyCard({ copy }: { copy: Document }): ReactNode {
         subtitle={summarizeDocument(copy)}
         leading={<DocumentThumbnail document={copy} size="small" />}
       />
-      <Button
-        label="Save to device"
-        icon="tray-arrow-down"
-        variant="text"
-        onPress={() => saveDocument(copy)}
-      />
+      <Button label="Save to device" icon="tray-arrow-down" variant="text" onPress={onSave} />
     </RowGroup>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TransferSheet } from '@/components/export/TransferSheet';
 import type { ToolHeading } from '@/components/tools/toolRegistry';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -9,7 +10,7 @@ import { ToolFrame } from '@/components/ui/ToolFrame';
 import { useOpenDocument } from '@/context/documentSession';
 import { SPACING } from '@/context/theme';
 import { useDocumentNavigation } from '@/hooks/useDocumentNavigation';
-import { useShareDocuments } from '@/hooks/useShareDocuments';
+import { useFileTransfer } from '@/hooks/useFileTransfer';
 import type { Document } from '@/lib/model/document';
 
 import { CopyCard } from './CopyCard';
@@ -40,7 +41,7 @@ export function ToolResult({
 }: ToolResultProps): ReactNode {
   const source = useOpenDocument();
   const { openDocument } = useDocumentNavigation();
-  const shareDocuments = useShareDocuments();
+  const transfer = useFileTransfer();
   return (
     <ToolFrame
       {...heading}
@@ -51,7 +52,7 @@ export function ToolResult({
             label="Share"
             icon="share-variant-outline"
             variant="secondary"
-            onPress={() => shareDocuments([document])}
+            onPress={() => transfer.shareFiles([document])}
           />
           <Button label="Open copy" onPress={() => openDocument(document.id)} />
         </ButtonRow>
@@ -65,9 +66,10 @@ export function ToolResult({
           message={message}
         />
       </View>
-      <CopyCard copy={document} />
+      <CopyCard copy={document} onSave={() => transfer.saveFile(document)} />
       {children}
       {offersAncestorDeletion && <ExposedAncestors copy={document} />}
+      <TransferSheet transfer={transfer} />
     </ToolFrame>
   );
 }

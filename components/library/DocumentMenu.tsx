@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
+import { TransferSheet } from '@/components/export/TransferSheet';
 import { MenuSheet, type MenuItem } from '@/components/ui/MenuSheet';
+import { useFileTransfer } from '@/hooks/useFileTransfer';
 import { useLibrary } from '@/hooks/useLibrary';
 import { useLibraryChange } from '@/hooks/useLibraryChange';
-import { useSaveDocument } from '@/hooks/useSaveDocument';
-import { useShareDocuments } from '@/hooks/useShareDocuments';
 import type { Document } from '@/lib/model/document';
 
 import { DeleteDocumentsSheet } from './DeleteDocumentsSheet';
@@ -33,15 +33,22 @@ export function DocumentMenu({
 }: DocumentMenuProps): ReactNode {
   const { repo } = useLibrary();
   const applyChange = useLibraryChange();
-  const shareDocuments = useShareDocuments();
-  const saveDocument = useSaveDocument();
+  const transfer = useFileTransfer();
   const [sheet, setSheet] = useState<FollowUpSheet | null>(null);
 
   function createItems(document: Document): MenuItem[] {
     const { id, isFavourite } = document;
     return [
-      { label: 'Share', icon: 'share-variant-outline', onPress: () => shareDocuments([document]) },
-      { label: 'Save to device', icon: 'tray-arrow-down', onPress: () => saveDocument(document) },
+      {
+        label: 'Share',
+        icon: 'share-variant-outline',
+        onPress: () => transfer.shareFiles([document]),
+      },
+      {
+        label: 'Save to device',
+        icon: 'tray-arrow-down',
+        onPress: () => transfer.saveFile(document),
+      },
       {
         label: 'Rename',
         icon: 'pencil-outline',
@@ -92,6 +99,7 @@ export function DocumentMenu({
       {sheet?.kind === 'delete' && (
         <DeleteDocumentsSheet documents={[sheet.document]} onClose={closeSheet} />
       )}
+      <TransferSheet transfer={transfer} />
     </>
   );
 }

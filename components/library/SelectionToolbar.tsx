@@ -1,16 +1,17 @@
 import { useState, type ReactNode } from 'react';
 
+import { TransferSheet } from '@/components/export/TransferSheet';
 import { Footer } from '@/components/ui/Footer';
 import { ToolbarButton } from '@/components/ui/ToolbarButton';
 import { useDocumentNavigation } from '@/hooks/useDocumentNavigation';
 import type { DocumentSelection } from '@/hooks/useDocumentSelection';
-import { useShareDocuments } from '@/hooks/useShareDocuments';
+import { useFileTransfer } from '@/hooks/useFileTransfer';
 
 import { DeleteDocumentsSheet } from './DeleteDocumentsSheet';
 
 export function SelectionToolbar({ selection }: { selection: DocumentSelection }): ReactNode {
   const { openTool } = useDocumentNavigation();
-  const shareDocuments = useShareDocuments();
+  const transfer = useFileTransfer();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const { documents } = selection;
 
@@ -26,7 +27,7 @@ export function SelectionToolbar({ selection }: { selection: DocumentSelection }
       <ToolbarButton
         icon="share-variant-outline"
         label="Share"
-        onPress={() => shareDocuments(documents)}
+        onPress={() => transfer.shareFiles(documents)}
       />
       <ToolbarButton
         icon="call-merge"
@@ -46,6 +47,7 @@ export function SelectionToolbar({ selection }: { selection: DocumentSelection }
           onConfirm={selection.clear}
         />
       )}
+      <TransferSheet transfer={transfer} />
     </Footer>
   );
 }

@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { deleteDocuments } from '@/lib/features/library/deleteDocuments';
 import { runningJobCountStore } from '@/stores/runningJobs';
+import { storeAnnotation } from '@/tests/support/annotationFixtures';
 import { createSolidImage } from '@/tests/support/imageFixtures';
 import { pressSystemBack, renderApp } from '@/tests/support/renderApp';
 import {
@@ -190,6 +191,35 @@ describe("a tool's result", () => {
 
     await screen.findByText('1 document deleted');
     expect(await listTitles()).toEqual(['Lease (protected)']);
+  });
+});
+
+describe('sharing a document with annotations', () => {
+  beforeEach(() => storeAnnotation(context, lease));
+
+  test("from a tool's result offers to export the copy with them", async () => {
+    await renderTool('watermark');
+    await pressButton('Create copy');
+
+    await pressButton('Share');
+    await pressButton('With annotations');
+
+    await screen.findByText('1 highlight');
+    expect(screen.getByLabelText('File name')).toHaveDisplayValue('Lease (watermarked)');
+  });
+
+  test('in a selection waits for a confirmation', async () => {
+    const { exports } = context.services.exportTarget;
+    await importTextPdf(context, { title: 'Receipt' });
+    await renderApp(context);
+    await pressButton('More options for Lease');
+    await pressButton('Select');
+    await pressControl('checkbox', 'Receipt');
+
+    await pressButton('Share');
+    await pressButton('Share anyway');
+
+    await waitFor(() => expect(exports.map(({ paths }) => paths.length)).toEqual([2]));
   });
 });
 

@@ -3,18 +3,20 @@ import { useState, type ReactNode } from 'react';
 import { CompressionPlanSummary } from '@/components/compress/CompressionPlanSummary';
 import { SizeComparison } from '@/components/compress/SizeComparison';
 import { SizeLimitFields, type SizeLimitChoice } from '@/components/compress/SizeLimitFields';
+import { TransferSheet } from '@/components/export/TransferSheet';
 import { JobSheet } from '@/components/job/JobSheet';
 import { ToolResult } from '@/components/job/ToolResult';
 import { DocumentCard } from '@/components/library/DocumentCard';
 import { summarizeDocument } from '@/components/library/summarizeDocument';
 import { TOOLS } from '@/components/tools/toolRegistry';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ToolFrame } from '@/components/ui/ToolFrame';
 import { useOpenDocument } from '@/context/documentSession';
 import { playErrorHaptic } from '@/hooks/haptics';
 import { useDocumentNavigation } from '@/hooks/useDocumentNavigation';
+import { useFileTransfer } from '@/hooks/useFileTransfer';
 import { useJob } from '@/hooks/useJob';
-import { useShareDocuments } from '@/hooks/useShareDocuments';
 import { planCompression } from '@/lib/features/compress/planCompression';
 import {
   DEFAULT_LIMIT_BYTES,
@@ -32,7 +34,7 @@ export default function CompressScreen(): ReactNode {
   const source = useOpenDocument();
   const { document } = source;
   const { openTool } = useDocumentNavigation();
-  const shareDocuments = useShareDocuments();
+  const transfer = useFileTransfer();
   const job = useJob();
   const [choice, setChoice] = useState(DEFAULT_CHOICE);
   const [smallestSizeBytes, setSmallestSizeBytes] = useState<number | null>(null);
@@ -66,11 +68,19 @@ export default function CompressScreen(): ReactNode {
         return <Button label="Compress" icon={heading.icon} isDisabled onPress={() => undefined} />;
       case 'alreadyUnder':
         return (
-          <Button
-            label="Share"
-            icon="share-variant-outline"
-            onPress={() => shareDocuments([document])}
-          />
+          <ButtonRow>
+            <Button
+              label="Save to device"
+              icon="tray-arrow-down"
+              variant="secondary"
+              onPress={() => transfer.saveFile(document)}
+            />
+            <Button
+              label="Share"
+              icon="share-variant-outline"
+              onPress={() => transfer.shareFiles([document])}
+            />
+          </ButtonRow>
         );
       case 'incompressible':
         return <Button label="Remove pages" onPress={() => openTool(document.id, 'pages')} />;
@@ -98,7 +108,7 @@ export default function CompressScreen(): ReactNode {
     );
   }
   return (
-    <ToolFrame {...heading} subtitle="Fit an upload limit" footer={renderAction()}>
+    <ToolFrame {...heading} subtitle={document.title} footer={renderAction()}>
       <DocumentCard document={document} subtitle={summarizeDocument(document)} />
       <SizeLimitFields choice={choice} onChange={setChoice} />
       {plan && limitBytes !== null && (
@@ -109,6 +119,7 @@ export default function CompressScreen(): ReactNode {
         />
       )}
       <JobSheet job={job} {...heading} title="Compressing" />
+      <TransferSheet transfer={transfer} />
     </ToolFrame>
   );
 }
