@@ -23,7 +23,7 @@ export function CompressionPlanSummary({
   const currentSize = { label: 'Now', size: formatFileSize(sizeBytes) };
   switch (plan.kind) {
     case 'alreadyUnder':
-      return <Notice kind="success">Already under {limit}. You can share it as it is.</Notice>;
+      return <Notice kind="success">Already under {limit}. Send it as it is.</Notice>;
     case 'incompressible':
       return (
         <Notice kind="warning">

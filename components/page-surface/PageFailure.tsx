@@ -24,7 +24,7 @@ export function PageFailure({ pageIndex, sideDp }: PageFailureProps): ReactNode 
         icon="file-alert-outline"
         tone="amber"
         title={title}
-        message="It may be damaged. Try getting the file again from its source."
+        message="It may be damaged, or your phone may be out of storage."
       />
     );
   }

@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
-import { Sheet } from '@/components/ui/Sheet';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { TextField } from '@/components/ui/TextField';
 import { useServices } from '@/hooks/useServices';
 import { createPlainTextMark } from '@/lib/features/sign/createTypedMark';
@@ -33,20 +32,16 @@ export function PlainTextSheet({ editedMark, onDone, onClose }: PlainTextSheetPr
   }
 
   return (
-    <Sheet
-      isVisible
+    <FormSheet
       title={editedMark ? 'Edit text' : 'Add text'}
-      isDismissedByTouch={text === initialText}
+      hasUnsavedText={text !== initialText}
       onClose={onClose}
-      footer={
-        <ButtonRow>
-          <Button label="Cancel" variant="secondary" onPress={onClose} />
-          <Button
-            label={editedMark ? 'Save' : 'Add'}
-            isDisabled={text.trim() === ''}
-            onPress={submitText}
-          />
-        </ButtonRow>
+      submitButton={
+        <Button
+          label={editedMark ? 'Save' : 'Add'}
+          isDisabled={text.trim() === ''}
+          onPress={submitText}
+        />
       }
     >
       <TextField
@@ -67,6 +62,6 @@ export function PlainTextSheet({ editedMark, onDone, onClose }: PlainTextSheetPr
         importantForAutofill="no"
         returnKeyType="done"
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -51,6 +51,11 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   card: { flexGrow: 1, flexBasis: '40%', padding: SPACING.md, paddingRight: SPACING.xs },
   heading: { gap: SPACING.sm },
-  compactHeading: { flexDirection: 'row', alignItems: 'center', paddingBottom: SPACING.xs },
+  compactHeading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingBottom: SPACING.xs,
+  },
   title: { flexShrink: 1 },
 });

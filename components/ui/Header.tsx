@@ -53,6 +53,7 @@ export function Header({
             subtitle={subtitle}
             variant={subtitle ? 'heading' : 'title'}
             numberOfLines={1}
+            subtitleLineCount={2}
           />
         </Row>
         {actions}

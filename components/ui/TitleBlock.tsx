@@ -9,6 +9,8 @@ interface TitleBlockProps {
   /** `title` and `heading` are announced as headings. */
   variant?: 'title' | 'heading' | 'label' | 'body';
   numberOfLines?: number;
+  /** Defaults to `numberOfLines`. */
+  subtitleLineCount?: number;
 }
 
 /** A title over a secondary line. It fills the remaining width of a row. */
@@ -17,6 +19,7 @@ export function TitleBlock({
   subtitle,
   variant = 'label',
   numberOfLines,
+  subtitleLineCount = numberOfLines,
 }: TitleBlockProps): ReactNode {
   const isHeading = variant === 'title' || variant === 'heading';
   return (
@@ -29,7 +32,7 @@ export function TitleBlock({
         {title}
       </Text>
       {subtitle ? (
-        <Text variant="caption" color="textSecondary" numberOfLines={numberOfLines}>
+        <Text variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
           {subtitle}
         </Text>
       ) : null}

@@ -82,7 +82,8 @@ export function WatermarkControls({
 }
 
 const styles = StyleSheet.create({
-  options: { alignItems: 'stretch' },
-  size: { flexGrow: 1, flexBasis: 144 },
-  angle: { flexGrow: 4, flexBasis: 176 },
+  // Large text on a small phone moves the direction to a line of its own.
+  options: { flexWrap: 'wrap' },
+  size: { flexGrow: 1 },
+  angle: { flexGrow: 4 },
 });

@@ -15,7 +15,20 @@ test('Compress', async ({ app, page, capture }) => {
   await expect(page.getByText(/The smallest it can get/)).toBeVisible();
   await capture('compress-unreachable');
 
+  await app.setFreeBytes(1000);
   await getButton(page, /^Compress to/).tap();
+  await capture('compress-failed');
+  await app.setFreeBytes(null);
+  await getButton(page, 'Try again').tap();
   await expect(page.getByText(/^Now under/)).toBeVisible();
   await capture('compress-done');
+});
+
+test('Compress, on a document without pictures', async ({ app, page, capture }) => {
+  await app.open({ samples: ['Lease agreement'], route: ([{ id }]) => `/document/${id}/compress` });
+  await page.getByRole('radio', { name: 'Other' }).tap();
+  await page.getByLabel('Limit in MB').fill('0.01');
+  await getButton(page, 'Compress to 10 KB').tap();
+  await expect(page.getByText(/can't get any smaller/)).toBeVisible();
+  await capture('compress-incompressible');
 });

@@ -117,6 +117,36 @@ test('import', async ({ app, page, capture }) => {
   await capture('import-progress');
 });
 
+test('loading the list, and its error', async ({ app, page, capture }) => {
+  await app.open({
+    prepare() {
+      const { services } = window.previewControl;
+      const { openDatabase } = services;
+      const failure = new Promise((_resolve, reject) => (window.failListQuery = reject));
+      services.openDatabase = async () => {
+        const database = await openDatabase();
+        const query = (sql, values) => (/OFFSET/.test(sql) ? failure : database.query(sql, values));
+        return { ...database, query };
+      };
+    },
+  });
+  await capture('library-loading');
+  await page.evaluate(() => window.failListQuery(new Error('injected failure')));
+  await capture('library-error');
+});
+
+test('recovery after an exception', async ({ app, page, capture }) => {
+  await app.open({
+    prepare() {
+      window.previewControl.services.adSlot.show = () => {
+        throw new Error('injected failure');
+      };
+    },
+  });
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await capture('recovery');
+});
+
 test('start-up error', async ({ app, page, capture }) => {
   await app.open();
   await page.evaluate(async () => {

@@ -15,8 +15,11 @@ test('Pages', async ({ app, page, capture }) => {
   await getButton(page, 'Add PDF').tap();
   await page.getByRole('checkbox', { name: 'Payslip March' }).tap();
   await getButton(page, 'Add').tap();
-  await page.getByLabel('Password', { exact: true }).fill(SAMPLE_PASSWORD);
+  await page.getByLabel('Password', { exact: true }).fill('incorrect');
+  await getButton(page, 'Open').tap();
+  await expect(page.getByText('Incorrect password')).toBeVisible();
   await capture('pages-password');
+  await page.getByLabel('Password', { exact: true }).fill(SAMPLE_PASSWORD);
   await getButton(page, 'Open').tap();
   await expect(page.getByText(/^The copy will open/)).toBeVisible();
   await capture('pages-appended');
@@ -31,6 +34,24 @@ test('Pages', async ({ app, page, capture }) => {
   await getButton(page, 'Save copy').tap();
   await expect(page.getByText('Documents merged')).toBeVisible();
   await capture('pages-done');
+});
+
+test('Pages, when its job fails or runs', async ({ app, page, capture }) => {
+  await app.open({
+    samples: ['Bank statement March'],
+    route: ([{ id }]) => `/document/${id}/pages`,
+  });
+  await getButton(page, 'Rotate page 2').tap();
+  await app.setFreeBytes(1000);
+  await getButton(page, 'Save copy').tap();
+  await capture('pages-failed');
+
+  await app.setFreeBytes(null);
+  await page.evaluate(() => {
+    window.previewControl.services.pdfEngine.open = () => new Promise(() => undefined);
+  });
+  await getButton(page, 'Try again').tap();
+  await capture('pages-progress');
 });
 
 test('Pages with 2000 pages', async ({ app, page, capture }) => {

@@ -36,6 +36,29 @@ test('Scan Review at a large font scale', async ({ app, page, capture }) => {
   await capture('scan-review-large-text');
 });
 
+test('Scan without text recognition', async ({ app, page, capture }) => {
+  await app.open();
+  await page.evaluate(() => {
+    const { inferenceRuntime } = window.previewControl.services;
+    const { createSession } = inferenceRuntime;
+    inferenceRuntime.createSession = () => createSession('missing-model');
+  });
+  await getButton(page, 'Scan').tap();
+  await getButton(page, 'Create PDF').tap();
+  await expect(page.getByText("This PDF isn't searchable")).toBeVisible();
+  await capture('scan-ocr-unavailable');
+});
+
+test('Cancel while scanned pages are prepared', async ({ app, page, capture }) => {
+  await app.open();
+  await page.evaluate(() => {
+    window.previewControl.services.imageCodec.decodeImage = () => new Promise(() => undefined);
+  });
+  await getButton(page, 'Scan').tap();
+  await getButton(page, 'Cancel').tap();
+  await capture('scan-discard-new-pages');
+});
+
 test('Scanner unavailable', async ({ app, page, capture }) => {
   await app.open();
   await app.setScanner('unavailable');

@@ -12,11 +12,11 @@ const { heading } = TOOLS.protect;
 
 const PASSWORD_ADDED_TEXTS = {
   title: 'Password added',
-  message: 'Saved as a new copy. Send the password separately from the file.',
+  message: 'The copy is in your library. Send the password separately from the file.',
 };
 const PASSWORD_CHANGED_TEXTS = {
   title: 'Password changed',
-  message: 'Saved as a new copy. The original still opens with its old password.',
+  message: 'The copy is in your library. The original still opens with its old password.',
 };
 
 export default function ProtectScreen(): ReactElement {

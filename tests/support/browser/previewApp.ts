@@ -15,6 +15,8 @@ interface OpenOptions {
   documents?: SampleDocument[];
   /** The first route. A function receives the imported documents, samples first. */
   route?: string | ((documents: Document[]) => string);
+  /** Runs in the page before the first render, to replace a service. */
+  prepare?: () => void;
 }
 
 interface TestFile {
@@ -43,13 +45,14 @@ export class PreviewApp {
   }
 
   /** Imports the documents, starts the app, and returns the documents. */
-  async open({ samples = [], documents = [], route = '/' }: OpenOptions = {}) {
+  async open({ samples = [], documents = [], route = '/', prepare }: OpenOptions = {}) {
     return this.startApp(
       () => this.page.goto('/'),
       async () => {
         const result = await this.importDocuments(samples, documents);
         const url = typeof route === 'string' ? route : route(result);
         await this.page.evaluate((path) => history.replaceState(null, '', path), url);
+        if (prepare) await this.page.evaluate(prepare);
         return result;
       },
     );
