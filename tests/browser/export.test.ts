@@ -1,14 +1,10 @@
 import { basename } from 'node:path';
 
 import { SAMPLE_PASSWORD } from '@/dev/samples/sampleDocuments';
+import { getButton, selectOption } from '@/tests/support/browser/controls';
 import { expect, test } from '@/tests/support/browser/fixtures';
-import { getButton } from '@/tests/support/browser/libraryPage';
-import {
-  fillPasswords,
-  openTool,
-  selectOption,
-  unlockDocument,
-} from '@/tests/support/browser/protectAndExport';
+import { openTool } from '@/tests/support/browser/libraryPage';
+import { fillPasswords, unlockDocument } from '@/tests/support/browser/passwordSteps';
 import { getPointIn } from '@/tests/support/browser/touch';
 import { readPageTexts } from '@/tests/support/inspectPdf';
 import { readImagePixels } from '@/tests/support/pixels';
@@ -40,7 +36,7 @@ test('leaving Protect clears its fields', async ({ app, page }) => {
   await app.open({ samples: ['Bank statement March'], route: ([{ id }]) => `/document/${id}` });
   async function openProtect() {
     await getButton(page, 'Tools').tap();
-    await page.getByRole('button', { name: /^Protect/ }).tap();
+    await getButton(page, /^Protect/).tap();
   }
   await openProtect();
   await fillPasswords(page, PASSWORD);
@@ -93,7 +89,7 @@ test('a protected payslip is opened, marked and forwarded with one password entr
   await getButton(page, 'Done').tap();
 
   await getButton(page, 'Share').tap();
-  await page.getByRole('button', { name: /^With annotations/ }).tap();
+  await getButton(page, /^With annotations/).tap();
   await expect(page.getByText('1 highlight')).toBeVisible();
   await getButton(page, 'Share').tap();
 

@@ -1,8 +1,8 @@
+import { getButton } from '@/tests/support/browser/controls';
 import { expect, test } from '@/tests/support/browser/fixtures';
 import {
   chooseRowMenuItem,
   createPdfFile,
-  getButton,
   openDrawerScreen,
 } from '@/tests/support/browser/libraryPage';
 import { createTextPdf } from '@/tests/support/pdfFixtures';

@@ -1,5 +1,5 @@
+import { getButton } from '@/tests/support/browser/controls';
 import { expect, test } from '@/tests/support/browser/fixtures';
-import { getButton } from '@/tests/support/browser/libraryPage';
 import { createPageImage } from '@/tests/support/imageFixtures';
 
 /** The preview runs inference on one WebAssembly thread. */

@@ -1,12 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { getButton, selectOption } from '@/tests/support/browser/controls';
 import { expect, test } from '@/tests/support/browser/fixtures';
-import { createPdfFile, getButton } from '@/tests/support/browser/libraryPage';
-import {
-  fillPasswords,
-  selectOption,
-  unlockDocument,
-} from '@/tests/support/browser/protectAndExport';
+import { createPdfFile } from '@/tests/support/browser/libraryPage';
+import { fillPasswords, unlockDocument } from '@/tests/support/browser/passwordSteps';
 import { typeSignature } from '@/tests/support/browser/signSteps';
 import { createTextPdf } from '@/tests/support/pdfFixtures';
 import { createNoteImage } from '@/tests/support/scanFixtures';
@@ -95,7 +92,7 @@ test('acceptance check 12: every tool works with the network off, without a requ
   });
   await test.step('pages', async () => {
     await chooseTool(page, 'Pages');
-    await page.getByRole('button', { name: /^Rotate/ }).tap();
+    await getButton(page, /^Rotate/).tap();
     await getButton(page, 'Save copy').tap();
     await getButton(page, 'Open copy').tap();
   });
@@ -104,7 +101,7 @@ test('acceptance check 12: every tool works with the network off, without a requ
     await chooseTool(page, 'Compress');
     await selectOption(page, 'Other');
     await page.getByLabel('Limit in MB').fill(((0.9 * sizeBytes) / 1e6).toFixed(3));
-    await page.getByRole('button', { name: /^Compress to/ }).tap();
+    await getButton(page, /^Compress to/).tap();
     await openCopy(page, /^Now under/);
   });
   await test.step('export', async () => {

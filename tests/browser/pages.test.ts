@@ -1,5 +1,5 @@
+import { getButton } from '@/tests/support/browser/controls';
 import { expect, test } from '@/tests/support/browser/fixtures';
-import { getButton } from '@/tests/support/browser/viewer';
 import { readPageTexts } from '@/tests/support/inspectPdf';
 import { createTextPdf } from '@/tests/support/pdfFixtures';
 

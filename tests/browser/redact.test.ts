@@ -1,3 +1,4 @@
+import { getButton } from '@/tests/support/browser/controls';
 import { expect, test } from '@/tests/support/browser/fixtures';
 import { getPointIn } from '@/tests/support/browser/touch';
 import { readPageTexts, renderPagePixels } from '@/tests/support/inspectPdf';
@@ -119,7 +120,7 @@ test('a row of the list jumps to its mark', async ({ app, page }) => {
   await page.keyboard.press('Enter');
 
   await page.getByRole('button', { name: 'Review list' }).tap();
-  await page.getByRole('button', { name: /^Page 5/ }).tap();
+  await getButton(page, /^Page 5/).tap();
 
   await expect(page.getByTestId('page-5').getByLabel(/^Marked area/)).toBeInViewport();
 });

@@ -2,8 +2,8 @@ import { statSync } from 'node:fs';
 
 import sharp from 'sharp';
 
+import { getButton } from '@/tests/support/browser/controls';
 import { expect, test } from '@/tests/support/browser/fixtures';
-import { getButton } from '@/tests/support/browser/viewer';
 import { createSolidImage } from '@/tests/support/imageFixtures';
 import { renderPagePixels } from '@/tests/support/inspectPdf';
 import { getPixelColor } from '@/tests/support/pixels';

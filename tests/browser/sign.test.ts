@@ -1,14 +1,10 @@
 import { readFile } from 'node:fs/promises';
 
+import { getButton } from '@/tests/support/browser/controls';
 import { expect, test } from '@/tests/support/browser/fixtures';
-import {
-  drawSignature,
-  getRectOnPage,
-  goToPage,
-  tapButton,
-  typeSignature,
-} from '@/tests/support/browser/signSteps';
+import { drawSignature, typeSignature } from '@/tests/support/browser/signSteps';
 import { getPointIn } from '@/tests/support/browser/touch';
+import { getRectOnPage, jumpToPage } from '@/tests/support/browser/viewer';
 import { findPageChange, getRectDistance } from '@/tests/support/pageChanges';
 import { uniteRects } from '@/lib/model/geometry';
 
@@ -32,7 +28,7 @@ function getMarkRect(page, pageNumber: number, name: string) {
 }
 
 async function exportCopy(app, page) {
-  await tapButton(page, 'Export signed copy');
+  await getButton(page, 'Export signed copy').tap();
   await expect(page.getByText('Signed copy ready')).toBeVisible();
   const copy = (await app.listDocuments()).find(({ isSigned }) => isSigned);
   return { filePath: await app.copyDocumentFile(copy) };
@@ -45,8 +41,8 @@ test('acceptance check 6: a drawn signature on page 2 gives a Signed copy, and i
 }) => {
   const expectedSourceBytes = await readFile(sourceFile.filePath);
   await drawSignature(page, touch);
-  await tapButton(page, 'Place on page');
-  await tapButton(page, 'Next page');
+  await getButton(page, 'Place on page').tap();
+  await getButton(page, 'Next page').tap();
   await touch.drag(
     page.getByRole('slider', { name: 'Resize Signature' }),
     await getPointIn(page.getByTestId('page-2'), { x: 0.9, y: 0.9 }),
@@ -62,9 +58,9 @@ test('acceptance check 6: a drawn signature on page 2 gives a Signed copy, and i
   );
   expect(await readFile(await app.copyDocumentFile(source))).toEqual(expectedSourceBytes);
 
-  await tapButton(page, 'Open copy');
-  await tapButton(page, 'Tools');
-  await page.getByRole('button', { name: /^Sign/ }).tap();
+  await getButton(page, 'Open copy').tap();
+  await getButton(page, 'Tools').tap();
+  await getButton(page, /^Sign/).tap();
   await expect(page.getByLabel('Signature pad, empty')).toBeVisible();
 });
 
@@ -76,8 +72,8 @@ test('a lease gets initials on every page, a signature and a date in one pass', 
   const lastPage = page.getByTestId('page-12');
   const toolbar = page.getByRole('toolbar');
   await typeSignature(page, 'Your name', 'Alex Sample');
-  await tapButton(page, 'Place on page');
-  await goToPage(page, 12);
+  await getButton(page, 'Place on page').tap();
+  await jumpToPage(page, 12);
   await lastPage.tap({ position: { x: 100, y: 130 } });
   // A tap takes effect once it can no longer become a double tap.
   await expect.poll(async () => (await getMarkRect(page, 12, 'Signature')).y).toBeLessThan(0.3);
@@ -85,8 +81,8 @@ test('a lease gets initials on every page, a signature and a date in one pass', 
   await touch.drag(getMark(page, 12, 'Date'), await getPointIn(lastPage, { x: 0.8, y: 0.1 }));
   await toolbar.getByRole('button', { name: 'Initials' }).tap();
   await typeSignature(page, 'Your initials', 'AS');
-  await tapButton(page, 'Place on page');
-  await tapButton(page, 'All pages');
+  await getButton(page, 'Place on page').tap();
+  await getButton(page, 'All pages').tap();
   const [signatureRect, dateRect, initialsRect] = await Promise.all(
     ['Signature', 'Date', 'Initials'].map((name) => getMarkRect(page, 12, name)),
   );

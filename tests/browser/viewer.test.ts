@@ -1,21 +1,16 @@
 import { SAMPLE_PASSWORD } from '@/dev/samples/sampleDocuments';
+import { getButton } from '@/tests/support/browser/controls';
 import { expect, test } from '@/tests/support/browser/fixtures';
 import { getPointIn } from '@/tests/support/browser/touch';
-import { annotateLease, getButton, jumpToPage, openLease } from '@/tests/support/browser/viewer';
+import {
+  annotateLease,
+  getRectOnPage,
+  jumpToPage,
+  openLease,
+} from '@/tests/support/browser/viewer';
 import { createTextPdf } from '@/tests/support/pdfFixtures';
 
 const getPagePill = (page) => getButton(page, /Go to page$/);
-
-/** Returns the element's box in 0-1 of the page's box. */
-async function getRectInPage(locator, pageLocator) {
-  const [box, pageBox] = await Promise.all([locator.boundingBox(), pageLocator.boundingBox()]);
-  return [
-    (box.x - pageBox.x) / pageBox.width,
-    (box.y - pageBox.y) / pageBox.height,
-    box.width / pageBox.width,
-    box.height / pageBox.height,
-  ];
-}
 
 test('acceptance check 10: a highlight, an underline and a note remain after a restart', async ({
   app,
@@ -92,14 +87,13 @@ test('a highlight stays on its words at another zoom', async ({ app, page, touch
   await touch.drag(start, { x: start.x + 120, y: start.y });
   const highlight = page.getByTestId('highlight-line');
   await expect(getButton(page, 'Undo')).toBeEnabled();
-  const expectedRect = await getRectInPage(highlight, secondPage);
+  const expectedRect = await getRectOnPage(page, 2, highlight);
 
   await touch.pinch({ x: 206, y: 250 }, 3);
 
   await expect(getButton(page, /Fit width/)).toBeVisible();
-  expect(await getRectInPage(highlight, secondPage)).toEqual(
-    expectedRect.map((value) => expect.closeTo(value, 3)),
-  );
+  const rect = await getRectOnPage(page, 2, highlight);
+  for (const key of ['x', 'y', 'w', 'h']) expect(rect[key]).toBeCloseTo(expectedRect[key], 3);
 });
 
 test('a jump in 2000 pages renders only the visible pages and their neighbours', async ({

@@ -1,5 +1,6 @@
+import { getButton, selectOption } from '@/tests/support/browser/controls';
 import { expect, test } from '@/tests/support/browser/fixtures';
-import { getRectOnPage, tapButton } from '@/tests/support/browser/signSteps';
+import { getRectOnPage } from '@/tests/support/browser/viewer';
 import { renderPagePixels } from '@/tests/support/inspectPdf';
 import { getRectDistance } from '@/tests/support/pageChanges';
 import { createTextPdf } from '@/tests/support/pdfFixtures';
@@ -15,7 +16,7 @@ test.beforeEach(async ({ app }) => {
 });
 
 async function createCopy(app, page) {
-  await tapButton(page, 'Create copy');
+  await getButton(page, 'Create copy').tap();
   await expect(page.getByText('Watermark added')).toBeVisible();
   const documents = await app.listDocuments();
   return app.copyDocumentFile(documents.find(({ isWatermarked }) => isWatermarked));
@@ -36,8 +37,8 @@ test('acceptance check 9: DRAFT at 30% is on every page of the copy', async ({ a
 
 test('the copy has the watermark where the preview showed it', async ({ app, page }) => {
   await page.getByRole('textbox', { name: 'Watermark text' }).fill('ЧЕРНОВИК');
-  await page.getByRole('radio', { name: 'Large' }).tap();
-  await page.getByRole('radio', { name: 'Horizontal' }).tap();
+  await selectOption(page, 'Large');
+  await selectOption(page, 'Horizontal');
   const preview = page.getByTestId('page-1').getByRole('img', { name: 'Watermark: ЧЕРНОВИК' });
   const expectedRect = await getRectOnPage(page, 1, preview);
 

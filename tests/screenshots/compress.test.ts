@@ -1,5 +1,4 @@
-import { getButton } from '@/tests/support/browser/viewer';
-
+import { getButton, selectOption } from '@/tests/support/browser/controls';
 import { expect, test } from './fixtures';
 
 test('Compress', async ({ app, page, capture }) => {
@@ -7,7 +6,7 @@ test('Compress', async ({ app, page, capture }) => {
   await expect(page.getByText(/^Already under 2 MB/)).toBeVisible();
   await capture('compress-already-under');
 
-  await page.getByRole('radio', { name: 'Other' }).tap();
+  await selectOption(page, 'Other');
   await page.getByLabel('Limit in MB').fill('0.01');
   await capture('compress');
 
@@ -26,7 +25,7 @@ test('Compress', async ({ app, page, capture }) => {
 
 test('Compress, on a document without pictures', async ({ app, page, capture }) => {
   await app.open({ samples: ['Lease agreement'], route: ([{ id }]) => `/document/${id}/compress` });
-  await page.getByRole('radio', { name: 'Other' }).tap();
+  await selectOption(page, 'Other');
   await page.getByLabel('Limit in MB').fill('0.01');
   await getButton(page, 'Compress to 10 KB').tap();
   await expect(page.getByText(/can't get any smaller/)).toBeVisible();

@@ -1,11 +1,7 @@
 import { SAMPLE_PASSWORD } from '@/dev/samples/sampleDocuments';
-import { getButton } from '@/tests/support/browser/libraryPage';
-import {
-  fillPasswords,
-  openTool,
-  selectOption,
-  unlockDocument,
-} from '@/tests/support/browser/protectAndExport';
+import { getButton, selectOption } from '@/tests/support/browser/controls';
+import { openTool } from '@/tests/support/browser/libraryPage';
+import { fillPasswords, unlockDocument } from '@/tests/support/browser/passwordSteps';
 import { annotateLease, openLease } from '@/tests/support/browser/viewer';
 import { addCertificateSignature } from '@/tests/support/exportFixtures';
 import { createTextPdf } from '@/tests/support/pdfFixtures';
@@ -13,7 +9,7 @@ import { createTextPdf } from '@/tests/support/pdfFixtures';
 import { expect, test } from './fixtures';
 
 /** Makes the next call of the engine's method wait forever. */
-function holdNextCall(page, methodName) {
+function blockNextCall(page, methodName) {
   return page.evaluate((name) => {
     const { pdfEngine } = window.previewControl.services;
     const method = pdfEngine[name];
@@ -37,7 +33,7 @@ test('Protect', async ({ app, page, capture }) => {
   await capture('protect-refused');
 
   await fillPasswords(page, 'Tulip-harbour7');
-  await holdNextCall(page, 'encrypt');
+  await blockNextCall(page, 'encrypt');
   await getButton(page, 'Create protected copy').tap();
   await expect(page.getByText('Locking with the password')).toBeVisible();
   await capture('protect-progress');
@@ -63,7 +59,7 @@ test('Export', async ({ app, page, touch, capture }) => {
   await openLease(app, page, 1);
   await annotateLease(page, touch);
   await getButton(page, 'Share').tap();
-  await page.getByRole('button', { name: /^With annotations/ }).tap();
+  await getButton(page, /^With annotations/).tap();
   await expect(page.getByText('1 PDF')).toBeVisible();
   await capture('export-pdf');
 
@@ -108,7 +104,7 @@ test('Export of a long, digitally signed document', async ({ app, page, capture 
   await expect(page.getByText(/Pages 1 to 600 · about/)).toBeVisible();
   await capture('export-too-many');
 
-  await holdNextCall(page, 'renderPage');
+  await blockNextCall(page, 'renderPage');
   await getButton(page, 'Save to device').tap();
   await expect(page.getByText('Page 1 of 600')).toBeVisible();
   await capture('export-progress');

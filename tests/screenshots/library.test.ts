@@ -1,7 +1,7 @@
+import { getButton } from '@/tests/support/browser/controls';
 import {
   chooseRowMenuItem,
   createPdfFile,
-  getButton,
   openDrawerScreen,
 } from '@/tests/support/browser/libraryPage';
 import { createTextPdf } from '@/tests/support/pdfFixtures';

@@ -1,5 +1,5 @@
 import { SAMPLE_PASSWORD } from '@/dev/samples/sampleDocuments';
-import { getButton } from '@/tests/support/browser/viewer';
+import { getButton } from '@/tests/support/browser/controls';
 import { createTextPdf } from '@/tests/support/pdfFixtures';
 
 import { expect, test } from './fixtures';

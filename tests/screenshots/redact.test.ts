@@ -1,14 +1,11 @@
 import { createScannedPdf } from '@/dev/samples/samplePdf';
+import { getButton } from '@/tests/support/browser/controls';
 import { getPointIn } from '@/tests/support/browser/touch';
 import { createPageImage } from '@/tests/support/imageFixtures';
 
 import { expect, test } from './fixtures';
 
 const route = ([{ id }]) => `/document/${id}/redact`;
-
-function tapButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
 
 async function markTerm(page, term) {
   await page.getByLabel('Find and mark').fill(term);
@@ -22,7 +19,7 @@ test('marking', async ({ app, page, touch, capture }) => {
 
   await page.getByLabel('Find and mark').fill('4410 2287 9031');
   await capture('redact-typing');
-  await tapButton(page, 'Mark every match');
+  await getButton(page, 'Mark every match').tap();
   await expect(page.getByText(/\d marked/)).toBeVisible();
   await capture('redact-marked');
 
@@ -38,27 +35,27 @@ test('marking', async ({ app, page, touch, capture }) => {
   await capture('redact-selected-large-text');
   await app.setFontScale(1);
 
-  await tapButton(page, 'Review list');
+  await getButton(page, 'Review list').tap();
   await capture('redact-list');
-  await tapButton(page, 'Done');
-  await tapButton(page, 'Back');
+  await getButton(page, 'Done').tap();
+  await getButton(page, 'Back').tap();
   await capture('redact-discard');
 });
 
 test('suggestions and result', async ({ app, page, capture }) => {
   await app.open({ samples: ['Bank statement March'], route });
-  await tapButton(page, 'Suggest details to hide');
+  await getButton(page, 'Suggest details to hide').tap();
   await page.getByRole('checkbox', { name: /4410/ }).tap();
   await page.getByRole('checkbox', { name: /IBAN/ }).tap();
   await capture('redact-suggestions');
 
-  await tapButton(page, 'Mark 2 selected');
+  await getButton(page, 'Mark 2 selected').tap();
   await expect(page.getByText(/areas on/)).toBeVisible();
   await app.setFontScale(1.3);
   await capture('redact-large-text');
   await app.setFontScale(1);
 
-  await tapButton(page, 'Export redacted copy');
+  await getButton(page, 'Export redacted copy').tap();
   await expect(page.getByText('Redacted and checked')).toBeVisible({ timeout: 60_000 });
   await capture('redact-done');
 });
@@ -69,28 +66,28 @@ test('scanned pages', async ({ app, page, capture }) => {
     documents: [{ title: 'Letter', bytes: await createScannedPdf(images) }],
     route,
   });
-  await tapButton(page, 'Suggest details to hide');
+  await getButton(page, 'Suggest details to hide').tap();
   await expect(page.getByText('Nothing to suggest')).toBeVisible({ timeout: 60_000 });
   await capture('redact-no-suggestions');
 
-  await tapButton(page, 'Close');
+  await getButton(page, 'Close').tap();
   await markTerm(page, 'deposit');
   await expect(page.getByText(/\d marked/)).toBeVisible();
   await capture('redact-scan');
-  await tapButton(page, 'Export redacted copy');
+  await getButton(page, 'Export redacted copy').tap();
   await capture('redact-unsearchable');
 });
 
 test('progress and failure', async ({ app, page, capture }) => {
   await app.open({ samples: ['Bank statement March'], route });
-  await tapButton(page, 'Add an area');
+  await getButton(page, 'Add an area').tap();
   // The job waits at its first read of the copy, which then seems to have kept its text.
   await page.evaluate(() => {
     const text = new Promise((resolve) => (window.resolveText = resolve));
     window.previewControl.services.pdfEngine.extractPageText = () => text;
   });
 
-  await tapButton(page, 'Export redacted copy');
+  await getButton(page, 'Export redacted copy').tap();
   await expect(page.getByText('Checking the result')).toBeVisible({ timeout: 60_000 });
   await capture('redact-progress');
   await page.evaluate(() => window.resolveText('Account'));
@@ -108,7 +105,7 @@ test('cancelled search', async ({ app, page, capture }) => {
 
   await markTerm(page, 'deposit');
   await capture('redact-searching');
-  await tapButton(page, 'Cancel');
+  await getButton(page, 'Cancel').tap();
   await page.evaluate(() => window.resolveText('Lease'));
   await capture('redact-cancelled');
 });

@@ -1,5 +1,4 @@
-import { getButton } from '@/tests/support/browser/viewer';
-
+import { getButton } from '@/tests/support/browser/controls';
 import { expect, test } from './fixtures';
 
 test('Scan Review', async ({ app, page, capture }) => {

@@ -1,5 +1,4 @@
-import { getButton } from '@/tests/support/browser/libraryPage';
-
+import { getButton } from '@/tests/support/browser/controls';
 import { test } from './fixtures';
 
 test('settings', async ({ app, page, capture }) => {

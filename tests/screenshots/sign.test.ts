@@ -1,10 +1,7 @@
-import {
-  drawSignature,
-  goToPage,
-  tapButton,
-  typeSignature,
-} from '@/tests/support/browser/signSteps';
+import { getButton, selectOption } from '@/tests/support/browser/controls';
+import { drawSignature, typeSignature } from '@/tests/support/browser/signSteps';
 import { getPointIn } from '@/tests/support/browser/touch';
+import { jumpToPage } from '@/tests/support/browser/viewer';
 import { createSignaturePhoto } from '@/tests/support/signatureFixtures';
 
 import { expect, test } from './fixtures';
@@ -18,9 +15,9 @@ test('sign: draw', async ({ page, touch, capture }) => {
   await capture('sign-draw-empty');
   await drawSignature(page, touch);
   await capture('sign-draw');
-  await tapButton(page, 'Back');
+  await getButton(page, 'Back').tap();
   await capture('sign-discard');
-  await tapButton(page, 'Keep editing');
+  await getButton(page, 'Keep editing').tap();
   await page.setViewportSize({ width: 800, height: 360 });
   await page.waitForTimeout(1000);
   await page.screenshot({ path: 'screenshots/sign-draw-landscape.png' });
@@ -29,9 +26,9 @@ test('sign: draw', async ({ page, touch, capture }) => {
 test('sign: type and image', async ({ app, page, capture }) => {
   await typeSignature(page, 'Your name', 'Alex Sample');
   await capture('sign-type');
-  await page.getByRole('radio', { name: 'Image' }).tap();
+  await selectOption(page, 'Image');
   await capture('sign-image-empty');
-  const chooseButton = page.getByRole('button', { name: /^Choose/ });
+  const chooseButton = getButton(page, /^Choose/);
   const file = { name: 'signature.jpg', mimeType: 'image/jpeg' };
   await app.pickFiles(chooseButton, [{ ...file, bytes: Uint8Array.of(1, 2, 3) }]);
   await expect(page.getByText("This file can't be opened")).toBeVisible();
@@ -43,8 +40,8 @@ test('sign: type and image', async ({ app, page, capture }) => {
 
 test('sign: place and export', async ({ app, page, touch, capture }) => {
   await typeSignature(page, 'Your name', 'Alex Sample');
-  await tapButton(page, 'Place on page');
-  await goToPage(page, 12);
+  await getButton(page, 'Place on page').tap();
+  await jumpToPage(page, 12);
   const lastPage = page.getByTestId('page-12');
   const getMark = (name: string) => lastPage.getByRole('button', { name, exact: true });
   await touch.drag(getMark('Signature'), await getPointIn(lastPage, { x: 0.28, y: 0.25 }));
@@ -55,8 +52,8 @@ test('sign: place and export', async ({ app, page, touch, capture }) => {
   await toolbar.getByRole('button', { name: 'Initials' }).tap();
   await typeSignature(page, 'Your initials', 'AS');
   await capture('sign-initials');
-  await tapButton(page, 'Place on page');
-  await tapButton(page, 'All pages');
+  await getButton(page, 'Place on page').tap();
+  await getButton(page, 'All pages').tap();
   await toolbar.getByRole('button', { name: 'Date' }).tap();
   await touch.drag(getMark('Date'), await getPointIn(lastPage, { x: 0.8, y: 0.27 }));
   await capture('sign-place-several');
@@ -67,17 +64,17 @@ test('sign: place and export', async ({ app, page, touch, capture }) => {
   await toolbar.getByRole('button', { name: 'Text' }).tap();
   await page.getByRole('textbox').fill('14 Alder Row');
   await capture('sign-text');
-  await tapButton(page, 'Add');
+  await getButton(page, 'Add').tap();
   await toolbar.getByRole('button', { name: 'Signature' }).tap();
   await capture('sign-reuse');
   await app.pressSystemBack();
 
   await app.setFreeBytes(0);
-  await tapButton(page, 'Export signed copy');
+  await getButton(page, 'Export signed copy').tap();
   await expect(page.getByText('Not enough storage')).toBeVisible();
   await capture('sign-error');
   await app.setFreeBytes(null);
-  await tapButton(page, 'Try again');
+  await getButton(page, 'Try again').tap();
   await expect(page.getByText('Signed copy ready')).toBeVisible();
   await capture('sign-done');
 });

@@ -1,6 +1,12 @@
 import { PDFName } from 'pdf-lib';
 
-import { annotateLease, getButton, jumpToPage, openLease } from '@/tests/support/browser/viewer';
+import { getButton } from '@/tests/support/browser/controls';
+import {
+  annotateLease,
+  jumpToPage,
+  openLease,
+  submitPageNumber,
+} from '@/tests/support/browser/viewer';
 import { createTextPdf } from '@/tests/support/pdfFixtures';
 
 import { expect, test } from './fixtures';
@@ -23,7 +29,7 @@ test('reading', async ({ app, page, touch, capture }) => {
   await touch.doubleTap({ x: 200, y: 200 });
   await capture('viewer-zoomed');
 
-  await jumpToPage(page, 99);
+  await submitPageNumber(page, 99);
   await capture('viewer-jump-error');
 });
 

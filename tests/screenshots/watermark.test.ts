@@ -1,4 +1,4 @@
-import { tapButton } from '@/tests/support/browser/signSteps';
+import { getButton, selectOption } from '@/tests/support/browser/controls';
 
 import { expect, test } from './fixtures';
 
@@ -15,8 +15,8 @@ test('watermark: form', async ({ app, page, capture }) => {
   await page.getByRole('textbox').fill('');
   await capture('watermark-invalid');
   await page.getByRole('textbox').fill('Копия для банка');
-  await page.getByRole('radio', { name: 'Horizontal' }).tap();
-  await page.getByRole('radio', { name: 'Large' }).tap();
+  await selectOption(page, 'Horizontal');
+  await selectOption(page, 'Large');
   await app.setFontScale(1.3);
   await capture('watermark-large-text');
 });
@@ -26,21 +26,21 @@ test('watermark: in progress and cancelled', async ({ page, capture }) => {
     window.previewControl.services.yieldToEventLoop = () =>
       new Promise((resolve) => setTimeout(resolve, 800));
   });
-  await tapButton(page, 'Create copy');
+  await getButton(page, 'Create copy').tap();
   await page.getByText('Page 2 of 12').waitFor();
   await capture('watermark-progress');
-  await tapButton(page, 'Cancel');
+  await getButton(page, 'Cancel').tap();
   await expect(page.getByText('Cancelled. Nothing was changed.')).toBeVisible();
   await capture('watermark-cancelled');
 });
 
 test('watermark: error and done', async ({ app, page, capture }) => {
   await app.setFreeBytes(0);
-  await tapButton(page, 'Create copy');
+  await getButton(page, 'Create copy').tap();
   await expect(page.getByText('Not enough storage')).toBeVisible();
   await capture('watermark-error');
   await app.setFreeBytes(null);
-  await tapButton(page, 'Try again');
+  await getButton(page, 'Try again').tap();
   await expect(page.getByText('Watermark added')).toBeVisible();
   await capture('watermark-done');
 });

@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
+import type { SampleTitle } from '@/dev/samples/sampleDocuments';
+import { getButton } from './controls';
+import type { PreviewApp } from './previewApp';
 
 export async function chooseRowMenuItem(page: Page, title: string, itemLabel: string) {
   await getButton(page, `More options for ${title}`).tap();
@@ -16,4 +15,8 @@ export async function openDrawerScreen(page: Page, label: string) {
 
 export function createPdfFile(name: string, bytes: Uint8Array) {
   return { name, mimeType: 'application/pdf', bytes };
+}
+
+export function openTool(app: PreviewApp, title: SampleTitle, toolId: string) {
+  return app.open({ samples: [title], route: ([{ id }]) => `/document/${id}/${toolId}` });
 }

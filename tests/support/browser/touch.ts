@@ -32,7 +32,7 @@ function interpolatePoint(start: Point, end: Point, fraction: number) {
   return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
 }
 
-function spreadFingers({ x, y }: Point, distance: number) {
+function getTwoTouchPoints({ x, y }: Point, distance: number) {
   return [-1, 1].map((direction) => ({ x: x + (direction * distance) / 2, y }));
 }
 
@@ -42,71 +42,81 @@ export class Touch {
 
   /** Comes to rest before it lifts, so nothing keeps scrolling. */
   async drag(from: Target, to: Target) {
-    await this.moveFingers([[await resolveTarget(from)], [await resolveTarget(to)]]);
+    await this.moveTouchPoints([[await resolveTarget(from)], [await resolveTarget(to)]]);
   }
 
   /** Lifts while it is moving. */
   async fling(from: Target, to: Target) {
-    await this.moveFingers([[await resolveTarget(from)], [await resolveTarget(to)]], { restMs: 0 });
+    await this.moveTouchPoints([[await resolveTarget(from)], [await resolveTarget(to)]], {
+      restMs: 0,
+    });
   }
 
   async holdAndDrag(from: Target, to: Target) {
     const positions = [[await resolveTarget(from)], [await resolveTarget(to)]];
-    await this.moveFingers(positions, { holdMs: HOLD_DURATION_MS });
+    await this.moveTouchPoints(positions, { holdMs: HOLD_DURATION_MS });
   }
 
   async longPress(target: Target) {
-    await this.dispatch('touchStart', [await resolveTarget(target)]);
+    await this.dispatchTouchEvent('touchStart', [await resolveTarget(target)]);
     await sleep(LONG_PRESS_DURATION_MS);
     // After a touchEnd Chromium sends a click, which would land on what the press opened.
-    await this.dispatch('touchCancel', []);
+    await this.dispatchTouchEvent('touchCancel', []);
   }
 
   async doubleTap(target: Target) {
     const point = await resolveTarget(target);
     const types = ['touchStart', 'touchEnd', 'touchStart', 'touchEnd'] as const;
     // Waiting for each event to be handled could exceed the double-tap interval on a busy machine.
-    await Promise.all(types.map((type) => this.dispatch(type, type === 'touchEnd' ? [] : [point])));
+    await Promise.all(
+      types.map((type) => this.dispatchTouchEvent(type, type === 'touchEnd' ? [] : [point])),
+    );
   }
 
   /** Draws one stroke through `points`. */
   async drawStroke(points: Point[]) {
-    await this.moveFingers(points.map((point) => [point]));
+    await this.moveTouchPoints(points.map((point) => [point]));
   }
 
   /** Changes the distance between two fingers by the factor `scale`. */
   async pinch(center: Target, scale: number) {
     const point = await resolveTarget(center);
     const startDistance = 300 / Math.max(1, scale);
-    await this.moveFingers([
-      spreadFingers(point, startDistance),
-      spreadFingers(point, startDistance * scale),
+    await this.moveTouchPoints([
+      getTwoTouchPoints(point, startDistance),
+      getTwoTouchPoints(point, startDistance * scale),
     ]);
   }
 
   async panWithTwoFingers(from: Target, to: Target) {
     const points = [await resolveTarget(from), await resolveTarget(to)];
-    await this.moveFingers(points.map((point) => spreadFingers(point, 80)));
+    await this.moveTouchPoints(points.map((point) => getTwoTouchPoints(point, 80)));
   }
 
   /** Each item of `positions` holds one point for each finger. */
-  private async moveFingers(positions: Point[][], { holdMs = 0, restMs = REST_DURATION_MS } = {}) {
+  private async moveTouchPoints(
+    positions: Point[][],
+    { holdMs = 0, restMs = REST_DURATION_MS } = {},
+  ) {
     // Waiting for the touch to be handled could turn a swipe into a hold on a busy machine.
-    const touchStart = this.dispatch('touchStart', positions[0]);
+    const touchStart = this.dispatchTouchEvent('touchStart', positions[0]);
     if (holdMs > 0) await touchStart.then(() => sleep(holdMs));
     for (let index = 1; index < positions.length; index++) {
       for (let moveNumber = 1; moveNumber <= MOVE_COUNT; moveNumber++) {
         const points = positions[index].map((end, finger) =>
           interpolatePoint(positions[index - 1][finger], end, moveNumber / MOVE_COUNT),
         );
-        await this.dispatch('touchMove', points);
+        await this.dispatchTouchEvent('touchMove', points);
       }
     }
     await sleep(restMs);
-    await Promise.all([touchStart, this.dispatch('touchEnd', [])]);
+    await Promise.all([touchStart, this.dispatchTouchEvent('touchEnd', [])]);
   }
 
-  private dispatch(type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel', points: Point[]) {
+  private dispatchTouchEvent(
+    type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel',
+    points: Point[],
+  ) {
     const touchPoints = points.map((point, id) => ({ ...point, id }));
     return this.session.send('Input.dispatchTouchEvent', { type, touchPoints });
   }

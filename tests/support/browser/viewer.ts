@@ -1,11 +1,9 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
+import { getButton } from './controls';
 import { expect } from './fixtures';
 import type { PreviewApp } from './previewApp';
 import { getPointIn, type Touch } from './touch';
-
-export const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 /** Opens the sample lease in the Viewer, and waits for the image of its page `pageIndex`. */
 export async function openLease(app: PreviewApp, page: Page, pageIndex = 0) {
@@ -17,10 +15,15 @@ export async function openLease(app: PreviewApp, page: Page, pageIndex = 0) {
   return lease;
 }
 
-export async function jumpToPage(page: Page, pageNumber: number) {
+export async function submitPageNumber(page: Page, pageNumber: number) {
   await getButton(page, /Go to page$/).tap();
   await page.getByLabel('Page number').fill(String(pageNumber));
   await getButton(page, 'Go').tap();
+}
+
+export async function jumpToPage(page: Page, pageNumber: number) {
+  await submitPageNumber(page, pageNumber);
+  await page.getByLabel('Page number').waitFor({ state: 'hidden' });
 }
 
 /** Adds a highlight, an underline and a note to the lease's second page. */
@@ -42,4 +45,16 @@ export async function annotateLease(page: Page, touch: Touch) {
   await getButton(page, 'Save').tap();
   await expect(getButton(page, /^Note: /)).toBeVisible();
   await getButton(page, 'Done').tap();
+}
+
+/** Returns the bounds of `locator` in 0-1 of the page on screen. */
+export async function getRectOnPage(page: Page, pageNumber: number, locator: Locator) {
+  const pageBox = await page.getByTestId(`page-${pageNumber}`).boundingBox();
+  const box = await locator.boundingBox();
+  return {
+    x: (box.x - pageBox.x) / pageBox.width,
+    y: (box.y - pageBox.y) / pageBox.height,
+    w: box.width / pageBox.width,
+    h: box.height / pageBox.height,
+  };
 }
