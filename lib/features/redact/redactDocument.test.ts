@@ -228,3 +228,12 @@ test('redactDocument renders only the marked page of 2000', async () => {
     { file: 'copy', pageIndex: 0 },
   ]);
 });
+
+test('redactDocument verifies marks whose bounds round to fewer pixels than they do', async () => {
+  const source = await openPages(['Page 1']);
+  const marks = [0.18, 0.64].map((x) => ({ pageIndex: 0, rect: { x, y: 0.1, w: 0.05, h: 0.2 } }));
+
+  const result = await redactDocument(context, source, { marks, terms: [] });
+
+  expect(result.rasterizedPageCount).toBe(1);
+});

@@ -58,7 +58,8 @@ async function verifyMarks(
 ): Promise<void> {
   if (rects.length === 0) return;
   const { fileStore, graphics, pdfEngine } = context.services;
-  const region = roundRectOutwards(rects.reduce(uniteRects), size);
+  // The margin is for floating-point error, by which the union can end a pixel before a mark.
+  const region = roundRectOutwards(rects.reduce(uniteRects), size, 1);
   await pdfEngine.renderPage(handle, pageIndex, {
     outputPath,
     encoding: { format: 'png' },
