@@ -42,7 +42,7 @@ export default function ProtectScreen(): ReactElement {
   return (
     <>
       <PasswordForm document={source.document} onSubmit={createCopy} />
-      <JobSheet job={job} title="Protecting" icon={heading.icon} tone={heading.tone} />
+      <JobSheet job={job} {...heading} title="Protecting" />
     </>
   );
 }

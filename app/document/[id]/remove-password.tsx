@@ -72,7 +72,7 @@ export default function RemovePasswordScreen(): ReactElement {
       />
       <DocumentCard document={document} subtitle={summarizeDocument(document)} />
       <Notice kind="warning">The copy is unprotected. Anyone who gets it can read it.</Notice>
-      <JobSheet job={job} title="Removing password" icon={heading.icon} tone={heading.tone} />
+      <JobSheet job={job} {...heading} title="Removing password" />
     </ToolFrame>
   );
 }
