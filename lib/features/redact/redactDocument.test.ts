@@ -229,11 +229,15 @@ test('redactDocument renders only the marked page of 2000', async () => {
   ]);
 });
 
-test('redactDocument verifies marks whose bounds round to fewer pixels than they do', async () => {
+test('redactDocument renders every pixel of the marks that it verifies', async () => {
   const source = await openPages(['Page 1']);
   const marks = [0.18, 0.64].map((x) => ({ pageIndex: 0, rect: { x, y: 0.1, w: 0.05, h: 0.2 } }));
+  const renderPage = jest.spyOn(context.services.pdfEngine, 'renderPage');
 
-  const result = await redactDocument(context, source, { marks, terms: [] });
+  await redactDocument(context, source, { marks, terms: [] });
 
-  expect(result.rasterizedPageCount).toBe(1);
+  const { region, pageWidthPx } = renderPage.mock.calls
+    .map((call) => call[2])
+    .find((request) => request.region);
+  expect(region.leftPx + region.widthPx).toBeGreaterThanOrEqual((0.64 + 0.05) * pageWidthPx);
 });
