@@ -12,7 +12,7 @@ function spawnQpdf(args: string[]) {
 }
 
 /** Returns the standard output. Warnings are tolerated, and errors throw. */
-function runQpdf(args: string[]) {
+export function runQpdf(args: string[]) {
   const { status, stdout, stderr } = spawnQpdf(args);
   if (status !== 0 && status !== WARNINGS_EXIT_CODE) {
     throw new Error(`qpdf exited with ${status}: ${stderr}`);
