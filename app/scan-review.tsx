@@ -23,7 +23,7 @@ import { getScanStore } from '@/stores/scanSession';
 import { hideToast, showErrorToast } from '@/stores/toast';
 
 export default function ScanReviewScreen(): ReactNode {
-  const { session, endSession, endEmptySession } = useScanSession();
+  const { session, discardSession, endEmptySession } = useScanSession();
   const pages = session?.pages ?? [];
   const actions = useScanActions();
   const guard = useUnsavedWorkGuard(pages.length > 0);
@@ -98,7 +98,7 @@ export default function ScanReviewScreen(): ReactNode {
         message={describeDiscard(pages.length)}
         onDiscard={() => {
           hideToast();
-          endSession(pages);
+          discardSession();
         }}
       />
     </ToolFrame>

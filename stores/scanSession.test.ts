@@ -2,8 +2,10 @@ import { existsSync, truncateSync } from 'node:fs';
 
 import { getScanDirectory } from '@/lib/features/scan/scanPage';
 import { replacePage } from '@/lib/features/scan/scanSession';
+import { AppError } from '@/lib/model/errors';
 import { listFiles } from '@/tests/support/listFiles';
 import { addTestImages, createNumberedImages } from '@/tests/support/scanPages';
+import { listFiles } from '@/tests/support/listFiles';
 import { createTestContext } from '@/tests/support/testLibrary';
 
 import { getScanStore } from './scanSession';
@@ -60,6 +62,17 @@ test('a restart restores the images that were still being prepared', async () =>
   await new Promise((resolve) => restartedStore.subscribe(resolve));
 
   expect(getWidths(restartedStore)).toEqual([10, 20, 30, 10, 20]);
+});
+
+test('discardSession also deletes the images that a full disk left pending', async () => {
+  jest
+    .spyOn(context.services.imageCodec, 'decodeImage')
+    .mockRejectedValueOnce(new AppError('LowStorage', 'The disk is full'));
+  await addTestImages(context, await createNumberedImages(1));
+
+  store.getState().discardSession();
+
+  expect(listFiles(context.services.fileStore.libraryDirectory)).toEqual([]);
 });
 
 test('a new scan after a restart joins the unfinished one', async () => {

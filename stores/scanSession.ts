@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { recoverPendingPages } from '@/lib/features/scan/addScanPages';
-import { deleteScanPages, type ScanPage } from '@/lib/features/scan/scanPage';
+import { deleteScanPages, getScanDirectory, type ScanPage } from '@/lib/features/scan/scanPage';
 import {
   createScanSession,
   replacePage,
@@ -20,6 +20,8 @@ export interface ScanState {
   addPages(pages: ScanPage[], operation: ScanOperation, replacedPageId: string | null): void;
   /** Deletes `finishedPages` and the removed pages. A page that arrived meanwhile stays. */
   endSession(finishedPages: ScanPage[]): void;
+  /** Deletes every page, and the images that are still pending. */
+  discardSession(): void;
   /** Ends the session if the user has deleted all its pages. */
   endEmptySession(): void;
 }
@@ -57,6 +59,10 @@ function createScanStore(services: Services): StoreApi<ScanState> {
         const finishedIds = finishedPages.map(({ id }) => id);
         const pages = session.pages.filter(({ id }) => !finishedIds.includes(id));
         setSession(pages.length > 0 ? { ...createScanSession(session.operation), pages } : null);
+      },
+      discardSession() {
+        setSession(null);
+        services.fileStore.deletePath(getScanDirectory(services));
       },
       endEmptySession() {
         if (get().session?.pages.length === 0) get().endSession([]);

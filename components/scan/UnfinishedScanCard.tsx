@@ -17,7 +17,7 @@ import { ScanPageImage } from './ScanPageImage';
 
 /** Offers the scan that was open when the app last stopped. */
 export function UnfinishedScanCard(): ReactNode {
-  const { session, endSession } = useScanSession();
+  const { session, discardSession } = useScanSession();
   const [isConfirming, setIsConfirming] = useState(false);
   const isFocused = useIsFocused();
   const firstPage = session?.pages[0];
@@ -52,7 +52,7 @@ export function UnfinishedScanCard(): ReactNode {
         onClose={() => setIsConfirming(false)}
         onConfirm={() => {
           setIsConfirming(false);
-          endSession(pages);
+          discardSession();
         }}
       />
     </Card>
