@@ -5,7 +5,6 @@ import { replacePage } from '@/lib/features/scan/scanSession';
 import { AppError } from '@/lib/model/errors';
 import { listFiles } from '@/tests/support/listFiles';
 import { addTestImages, createNumberedImages } from '@/tests/support/scanPages';
-import { listFiles } from '@/tests/support/listFiles';
 import { createTestContext } from '@/tests/support/testLibrary';
 
 import { getScanStore } from './scanSession';

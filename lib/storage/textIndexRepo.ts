@@ -86,18 +86,19 @@ export class TextIndexRepo {
       `WITH matches AS (
          SELECT row_id, min(page_rowid) AS page_rowid, max(is_title_match) AS is_title_match
          FROM (
-           SELECT rowid / ${ROWIDS_PER_DOCUMENT} AS row_id, rowid AS page_rowid, 0 AS is_title_match
-           FROM page_texts WHERE page_texts MATCH ?
+           SELECT rowid / ${ROWIDS_PER_DOCUMENT} AS row_id, min(rowid) AS page_rowid,
+                  0 AS is_title_match
+           FROM page_texts WHERE page_texts MATCH ? GROUP BY 1
            UNION ALL
            SELECT row_id, NULL, 1 FROM documents WHERE ${isTitleMatchSql}
          )
          GROUP BY row_id
        ), results AS (
-         SELECT * FROM matches JOIN documents USING (row_id) WHERE ${getFilterSql(options)}
-         ORDER BY ${orderBySql} LIMIT ? OFFSET ?
+         SELECT matches.* FROM matches JOIN documents USING (row_id)
+         WHERE ${getFilterSql(options)} ORDER BY ${orderBySql} LIMIT ? OFFSET ?
        )
        SELECT *, (SELECT text FROM page_texts WHERE rowid = page_rowid) AS page_text
-       FROM results ORDER BY ${orderBySql}`,
+       FROM results JOIN documents USING (row_id) ORDER BY ${orderBySql}`,
       [createMatchExpression(words), ...words.map(foldText), ...getPagingParameters(options)],
     );
     return rows.map((row) => ({

@@ -25,13 +25,17 @@ function findBestMatch(text: string, query: string): TextRange | undefined {
   return undefined;
 }
 
+function joinLines(text: string): string {
+  return removeHyphenation(text).replace(/\s+/g, ' ');
+}
+
 export function createSnippet(pageText: string, query: string): Snippet {
-  const text = removeHyphenation(pageText).replace(/\s+/g, ' ').trim();
-  const { start, end } = findBestMatch(text, query) ?? { start: 0, end: 0 };
-  const before = text.slice(Math.max(0, start - LEADING_LENGTH), start);
+  const { start, end } = findBestMatch(pageText, query) ?? { start: 0, end: 0 };
+  const before = joinLines(pageText.slice(Math.max(0, start - LEADING_LENGTH), start));
   return {
-    before: start > LEADING_LENGTH ? `…${before.slice(before.indexOf(' ') + 1)}` : before,
-    match: text.slice(start, end),
-    after: text.slice(end, end + TRAILING_LENGTH),
+    before:
+      start > LEADING_LENGTH ? `…${before.slice(before.indexOf(' ') + 1)}` : before.trimStart(),
+    match: joinLines(pageText.slice(start, end)),
+    after: joinLines(pageText.slice(end, end + TRAILING_LENGTH)).trimEnd(),
   };
 }
