@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod';
 
 import { MAX_JPG_QUALITY, MIN_JPG_QUALITY } from '@/lib/model/limits';
 import { DEFAULT_SETTINGS, type Settings } from '@/lib/model/settings';
@@ -8,16 +8,16 @@ const SETTINGS_KEY = 'settings';
 
 /** A missing or unknown value takes its default, so settings of any release load. */
 const settingsSchema = z.object({
-  defaultJpgQuality: z.catch(
-    z.int().check(z.gte(MIN_JPG_QUALITY), z.lte(MAX_JPG_QUALITY)),
-    DEFAULT_SETTINGS.defaultJpgQuality,
-  ),
-  adConsent: z.catch(
-    z.enum(['unknown', 'personalised', 'non_personalised']),
-    DEFAULT_SETTINGS.adConsent,
-  ),
-  theme: z.catch(z.enum(['system', 'light', 'dark']), DEFAULT_SETTINGS.theme),
-  sortOrder: z.catch(z.enum(['date', 'name', 'size']), DEFAULT_SETTINGS.sortOrder),
+  defaultJpgQuality: z
+    .int()
+    .min(MIN_JPG_QUALITY)
+    .max(MAX_JPG_QUALITY)
+    .catch(DEFAULT_SETTINGS.defaultJpgQuality),
+  adConsent: z
+    .enum(['unknown', 'personalised', 'non_personalised'])
+    .catch(DEFAULT_SETTINGS.adConsent),
+  theme: z.enum(['system', 'light', 'dark']).catch(DEFAULT_SETTINGS.theme),
+  sortOrder: z.enum(['date', 'name', 'size']).catch(DEFAULT_SETTINGS.sortOrder),
 });
 
 export async function loadSettings(store: SettingsStore): Promise<Settings> {

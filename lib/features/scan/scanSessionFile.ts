@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod';
 
 import { readJpegHeader } from '@/lib/pdf/images/readJpegHeader';
 import type { FileReader } from '@/lib/services/fileStore';
