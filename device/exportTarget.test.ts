@@ -2,6 +2,7 @@ import { Directory } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { copyFile, createDocument, unlink } from 'react-native-saf-x';
 
+import { AppError } from '@/lib/model/errors';
 import { nativeFileExchange } from '@/modules/pdf-engine/nativeFileExchange';
 
 import { exportTarget } from './exportTarget';
@@ -97,6 +98,22 @@ test('saveFiles deletes the subdirectory after a failed copy', async () => {
   const result = exportTarget.saveFiles(['/1.jpg', '/2.jpg'], 'Lease');
 
   await expect(result).rejects.toMatchObject({ code: 'ExportFailed' });
+  expect(entries).toEqual({});
+});
+
+test('saveFiles deletes the subdirectory when it is cancelled between two files', async () => {
+  const entries = pickDirectory(2);
+  const yieldControl = jest
+    .fn()
+    .mockResolvedValueOnce(undefined)
+    .mockRejectedValueOnce(new AppError('Cancelled', 'The job was cancelled'));
+
+  const result = exportTarget.saveFiles(['/1.jpg', '/2.jpg'], 'Lease', {
+    yieldControl,
+    reportProgress() {},
+  });
+
+  await expect(result).rejects.toMatchObject({ code: 'Cancelled' });
   expect(entries).toEqual({});
 });
 

@@ -2,6 +2,7 @@ import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { copyFile, createDocument, unlink } from 'react-native-saf-x';
 
+import { startPage, type JobControl } from '@/lib/model/job';
 import { MAX_SHARED_FILE_COUNT } from '@/lib/services/exportLimits';
 import type { ExportMimeType, ExportTarget, SaveOutcome } from '@/lib/services/exportTarget';
 import { nativeFileExchange } from '@/modules/pdf-engine/nativeFileExchange';
@@ -39,14 +40,19 @@ async function pickDirectory(): Promise<Directory | null> {
   }
 }
 
-async function saveFiles(paths: string[], directoryName: string): Promise<SaveOutcome> {
+async function saveFiles(
+  paths: string[],
+  directoryName: string,
+  control?: JobControl,
+): Promise<SaveOutcome> {
   const parentDirectory = await pickDirectory();
   if (!parentDirectory) return 'cancelled';
   // The document provider always creates a new directory, and adds a suffix to a name in use.
   const directory = parentDirectory.createDirectory(directoryName);
   try {
     // `File.copy` would query the provider for every file already in the directory, on each call.
-    for (const path of paths) {
+    for (const [index, path] of paths.entries()) {
+      if (control) await startPage(control, index, paths.length, 'writing');
       const mimeType = path.endsWith('.png') ? 'image/png' : 'image/jpeg';
       await copyIntoDocument(path, directory.createFile(getFileName(path), mimeType).uri);
     }
@@ -74,6 +80,7 @@ function throwExportError(error: unknown): never {
 
 export const exportTarget: ExportTarget = {
   saveFile: (path, mimeType) => saveFile(path, mimeType).catch(throwExportError),
-  saveFiles: (paths, directoryName) => saveFiles(paths, directoryName).catch(throwExportError),
+  saveFiles: (paths, directoryName, control) =>
+    saveFiles(paths, directoryName, control).catch(throwExportError),
   shareFiles: (paths, mimeType) => shareFiles(paths, mimeType).catch(throwExportError),
 };

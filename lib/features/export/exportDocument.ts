@@ -4,7 +4,7 @@ import { assertFileExists, type OpenDocument } from '@/lib/documents/openDocumen
 import type { Document } from '@/lib/model/document';
 import { AppError } from '@/lib/model/errors';
 import { startStage } from '@/lib/model/job';
-import type { ExportMimeType, ExportTarget, SaveOutcome } from '@/lib/services/exportTarget';
+import type { ExportMimeType, SaveOutcome } from '@/lib/services/exportTarget';
 
 import { copyDocumentFile } from './copyDocumentFile';
 import { createOutputDirectory } from './exportDirectories';
@@ -60,14 +60,15 @@ async function writeFiles(
 }
 
 function saveFiles(
-  exportTarget: ExportTarget,
+  context: JobContext,
   paths: string[],
   request: ExportRequest,
 ): Promise<SaveOutcome> {
+  const { exportTarget } = context.services;
   const [firstPath] = paths;
   return firstPath !== undefined && paths.length === 1
     ? exportTarget.saveFile(firstPath, MIME_TYPE_BY_FORMAT[request.format])
-    : exportTarget.saveFiles(paths, createExportName(request.fileName));
+    : exportTarget.saveFiles(paths, createExportName(request.fileName), context);
 }
 
 /** Writes the requested files, and offers them in the save dialog or the share sheet. */
@@ -91,7 +92,7 @@ export async function exportDocument(
   try {
     const paths = await writeFiles(context, input, request, directory);
     await startStage(context, 'writing');
-    if (destination === 'save') return await saveFiles(services.exportTarget, paths, request);
+    if (destination === 'save') return await saveFiles(context, paths, request);
     await services.exportTarget.shareFiles(paths, MIME_TYPE_BY_FORMAT[request.format]);
     isShared = true;
     return 'shared';
