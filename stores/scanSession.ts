@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { recoverPendingPages } from '@/lib/features/scan/addScanPages';
-import { deleteScanPages, getScanDirectory, type ScanPage } from '@/lib/features/scan/scanPage';
+import { deleteAllScanFiles, deleteScanPages, type ScanPage } from '@/lib/features/scan/scanPage';
 import {
   createScanSession,
   replacePage,
@@ -62,7 +62,7 @@ function createScanStore(services: Services): StoreApi<ScanState> {
       },
       discardSession() {
         setSession(null);
-        services.fileStore.deletePath(getScanDirectory(services));
+        deleteAllScanFiles(services);
       },
       endEmptySession() {
         if (get().session?.pages.length === 0) get().endSession([]);

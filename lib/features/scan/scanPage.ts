@@ -26,6 +26,13 @@ export function deleteScanPages({ fileStore }: Services, pages: ScanPage[]): voi
   for (const page of pages) fileStore.deletePath(page.imagePath);
 }
 
+export function deleteAllScanFiles(services: Services): void {
+  const directory = getScanDirectory(services);
+  for (const name of services.fileStore.listDirectory(directory)) {
+    services.fileStore.deletePath(`${directory}/${name}`);
+  }
+}
+
 export function createPageCapError(pageCount: number): AppError {
   return new AppError('TooManyScanPages', `pageCount ${pageCount} is above ${MAX_SCAN_PAGE_COUNT}`);
 }
