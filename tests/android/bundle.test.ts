@@ -12,7 +12,8 @@ let assetNames;
 
 beforeAll(async () => {
   const options = ['--source-maps', '--dump-assetmap', '--output-dir', outputDirectory];
-  await runExpo(['export', '--platform', 'android', ...options]);
+  // Gradle does not minify a bundle that Hermes compiles.
+  await runExpo(['export', '--platform', 'android', '--no-minify', ...options]);
   const metadata = JSON.parse(readProjectFile(outputDirectory, 'metadata.json'));
   bundlePath = path.join(outputDirectory, metadata.fileMetadata.android.bundle);
   sourcePaths = JSON.parse(readProjectFile(`${bundlePath}.map`)).sources;
@@ -21,6 +22,11 @@ beforeAll(async () => {
 }, 600_000);
 
 afterAll(() => rmSync(outputDirectory, { recursive: true }));
+
+/** Returns the first capture group of `pattern` for each source path that matches, sorted. */
+function listSourceMatches(pattern) {
+  return sourcePaths.flatMap((source) => pattern.exec(source)?.[1] ?? []).sort();
+}
 
 test('the release bundle compiles to Hermes bytecode', () => {
   expect(readFileSync(bundlePath).subarray(0, 8).toString('hex')).toBe(HERMES_MAGIC_NUMBER);
@@ -55,9 +61,21 @@ test('the release holds only the font weights and the icon set in use', () => {
     'Inter_600SemiBold.ttf',
     'Inter_700Bold.ttf',
     'MaterialCommunityIcons.ttf',
-    // expo-router imports this font for its native tabs, whether or not an app uses them.
-    'MaterialSymbols_400Regular.ttf',
   ]);
+});
+
+test('the release bundle holds the glyph names of one icon set', () => {
+  expect(listSourceMatches(/\/(?:glyphmaps|expo-symbols)\/(.+)/)).toEqual([
+    'MaterialCommunityIcons.json',
+  ]);
+});
+
+test('the release bundle holds only the English messages of zod', () => {
+  expect(listSourceMatches(/\/zod\/v4\/locales\/(.+)/)).toEqual(['en.js', 'index.js']);
+});
+
+test('the release bundle holds one locale of date-fns, and not its index of every function', () => {
+  expect(listSourceMatches(/\/date-fns\/(index|locale\/[^/]+)\.c?js$/)).toEqual(['locale/en-US']);
 });
 
 test('the release holds the OCR models', () => {
