@@ -13,6 +13,7 @@ export interface MatchOptions {
 }
 
 const SEPARATOR = `[-\\s${LINE_END_HYPHENS}]`;
+const SEPARATORS = new RegExp(SEPARATOR, 'g');
 const HYPHENATION = `(?:[${LINE_END_HYPHENS}]\\s*|-[\\r\\n]+)?`;
 const UNSPACED_LETTER = new RegExp(`[${UNSPACED_LETTERS}]`);
 
@@ -41,11 +42,15 @@ function getWordPattern(word: string): string {
     .join('');
 }
 
+/** Returns the characters that `ignoreSeparators` compares: folded, without spaces and hyphens. */
+export function compactText(text: string): string {
+  return foldText(text).replace(SEPARATORS, '');
+}
+
 function getQueryPattern(query: string, options: MatchOptions): string {
-  const foldedQuery = foldText(query).trim();
-  if (!options.ignoreSeparators) return foldedQuery.split(/\s+/).map(getWordPattern).join('\\s+');
-  const characters = [...foldedQuery.replace(new RegExp(SEPARATOR, 'g'), '')];
-  return characters.map(escapeRegExp).join(`${SEPARATOR}*`);
+  return options.ignoreSeparators
+    ? [...compactText(query)].map(escapeRegExp).join(`${SEPARATOR}*`)
+    : foldText(query).trim().split(/\s+/).map(getWordPattern).join('\\s+');
 }
 
 /** Returns the range of `text` that each code unit of `foldText(text)` comes from. */

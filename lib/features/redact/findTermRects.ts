@@ -36,14 +36,19 @@ export function padRect(rect: PageRect, pageSize: PageSize, paddingRatio: number
   );
 }
 
-function replaceLookalikes(text: string): string {
+export function hasDigitRun(term: string): boolean {
+  return /\d{3}/.test(term);
+}
+
+/** Keeps every index of `text`. */
+export function replaceLookalikes(text: string): string {
   return text.replace(/[OoIl|SB]/g, (character) => DIGIT_BY_LOOKALIKE[character] ?? character);
 }
 
 /** Also matches a number in which OCR read a digit as a letter, such as `441O` for `4410`. */
 export function findRecognizedMatches(text: string, term: string): TextRange[] {
   const matches = findTermMatches(text, term);
-  if (!/\d{3}/.test(term)) return matches;
+  if (!hasDigitRun(term)) return matches;
   const starts = new Set(matches.map((match) => match.start));
   const lookalikeMatches = findTermMatches(replaceLookalikes(text), replaceLookalikes(term));
   return [...matches, ...lookalikeMatches.filter((match) => !starts.has(match.start))];
@@ -67,14 +72,18 @@ function getPaddedRects(
   return rects.map((rect) => padRect(rect, pageSize, paddingRatio));
 }
 
-/** Returns a rectangle for each line of each occurrence of `term` in text that fonts draw. */
+/**
+ * Returns a rectangle for each line of each occurrence of `term`, and of each of `fragmentRanges`,
+ * in text that fonts draw.
+ */
 export function findExactRects(
   characters: PageCharacters,
   term: string,
   pageSize: PageSize,
+  fragmentRanges: TextRange[] = [],
 ): PageRect[] {
-  return findTermMatches(characters.text, term).flatMap((match) =>
-    getPaddedRects(characters, match, pageSize, EXACT_PADDING_RATIO),
+  return [...findTermMatches(characters.text, term), ...fragmentRanges].flatMap((range) =>
+    getPaddedRects(characters, range, pageSize, EXACT_PADDING_RATIO),
   );
 }
 
@@ -83,8 +92,9 @@ export function findRecognizedRects(
   characters: PageCharacters,
   term: string,
   pageSize: PageSize,
+  fragmentRanges: TextRange[] = [],
 ): PageRect[] {
-  return findRecognizedMatches(characters.text, term)
+  return [...findRecognizedMatches(characters.text, term), ...fragmentRanges]
     .map((match) => extendToWords(characters.text, match))
     .flatMap((range) => getPaddedRects(characters, range, pageSize, APPROXIMATE_PADDING_RATIO));
 }

@@ -1,6 +1,9 @@
+import { readFile } from 'node:fs/promises';
+
 import { PDFHexString, PDFString } from 'pdf-lib';
 
 import { createScannedPdf } from '@/dev/samples/samplePdf';
+import { watermarkDocument } from '@/lib/features/watermark/watermarkDocument';
 import { AppError } from '@/lib/model/errors';
 import { createPageImage } from '@/tests/support/imageFixtures';
 import { renderPagePixels } from '@/tests/support/inspectPdf';
@@ -45,6 +48,13 @@ test('searchTerms marks each line of a term that is broken across lines', async 
   const source = await openTextPdf(context, { pages: ['Account 4410\n2287 is closed'] });
 
   expect(await findMarks(source, '44102287')).toHaveLength(2);
+});
+
+test('searchTerms marks both parts of a term that continues on the next page', async () => {
+  const source = await openTextPdf(context, { pages: ['Paid to\nZoë', 'Müller\nin March'] });
+  const partMarks = [...(await findMarks(source, 'zoe')), ...(await findMarks(source, 'muller'))];
+
+  expect(await findMarks(source, 'Zoe Muller')).toEqual(partMarks);
 });
 
 test.each([0, 90, 180, 270])(
@@ -107,6 +117,14 @@ test('searchTerms finds a term in the pixels of a scanned page', async () => {
   const scan = await createScannedPdf([await createPageImage({ heading: 'Account 4410 2287' })]);
 
   expect(await findMarks(await openFixture(context, scan), '44102287')).toHaveLength(1);
+});
+
+test('searchTerms finds a term that only a large watermark has', async () => {
+  const spec = { text: 'For Zoe Miller', opacity: 0.3, size: 'L', angle: 'diagonal' };
+  const copy = await watermarkDocument(context, await openTextPdf(context), spec);
+  const source = await openFixture(context, await readFile(copy.filePath));
+
+  expect(await findMarks(source, 'Zoe Miller')).toHaveLength(1);
 });
 
 test('searchTerms marks a term once in the text and once in a picture beside it', async () => {

@@ -5,6 +5,7 @@ import { startPage } from '@/lib/model/job';
 
 import type { DocumentText, PageText } from './documentText';
 import { findTermAnnotations } from './findTermAnnotations';
+import { findTermFragments, type TermFragment } from './findTermFragments';
 import {
   findExactRects,
   findRecognizedMatches,
@@ -28,10 +29,20 @@ async function findPageRects(
   pageIndex: number,
   page: PageText,
   term: string,
+  documentFragments: TermFragment[],
 ): Promise<PageRect[]> {
   const { recognizedCharacters } = page;
-  const isInText = findRecognizedMatches(page.text, term).length > 0;
-  const isInPixels = findRecognizedMatches(recognizedCharacters?.text ?? '', term).length > 0;
+  const fragments = documentFragments.filter((fragment) => fragment.pageIndex === pageIndex);
+  const textRanges = fragments
+    .filter(({ isRecognized }) => !isRecognized)
+    .map(({ range }) => range);
+  const pixelRanges = fragments
+    .filter(({ isRecognized }) => isRecognized)
+    .map(({ range }) => range);
+  const isInText = textRanges.length > 0 || findRecognizedMatches(page.text, term).length > 0;
+  const isInPixels =
+    pixelRanges.length > 0 ||
+    findRecognizedMatches(recognizedCharacters?.text ?? '', term).length > 0;
   const annotations = findTermAnnotations(page.annotations, term);
   if (!isInText && !isInPixels && annotations.length === 0) return [];
 
@@ -40,11 +51,11 @@ async function findPageRects(
   if (isInText) {
     const characters = await pdfEngine.extractPageCharacters(handle, pageIndex);
     const findRects = page.isTextLayer ? findRecognizedRects : findExactRects;
-    rects.push(...findRects(characters, term, pageSize));
+    rects.push(...findRects(characters, term, pageSize, textRanges));
   }
   if (!recognizedCharacters) return rects;
   // OCR also reads the page's own text, which already has its marks.
-  for (const pixelRect of findRecognizedRects(recognizedCharacters, term, pageSize)) {
+  for (const pixelRect of findRecognizedRects(recognizedCharacters, term, pageSize, pixelRanges)) {
     const index = rects.findIndex((rect) => isSameOccurrence(rect, pixelRect));
     const rect = rects[index];
     if (rect) rects[index] = uniteRects(rect, pixelRect);
@@ -67,10 +78,14 @@ export async function searchTerms(
     noteCount: annotations.filter((note) => containsAnyTerm(note.text ?? '', [text])).length,
     isInTitle: containsAnyTerm(document.title, [text]),
   }));
+  const fragmentsByTerm = new Map<string, TermFragment[]>();
+  for (const term of terms)
+    fragmentsByTerm.set(term, await findTermFragments(pages, term, context));
   for (const [pageIndex, page] of pages.entries()) {
     for (const search of searches) {
       await startPage(context, pageIndex, pages.length);
-      const rects = await findPageRects(context, handle, pageIndex, page, search.text);
+      const fragments = fragmentsByTerm.get(search.text) ?? [];
+      const rects = await findPageRects(context, handle, pageIndex, page, search.text, fragments);
       for (const rect of rects) search.marks.push({ pageIndex, rect });
     }
   }
