@@ -45,15 +45,12 @@ export async function drawPlacements(
     if (pagePlacements.length === 0) continue;
 
     await startPage(control, pageIndex, pdf.pages.length);
+    const rects = pagePlacements.map(({ rect }) => rect);
+    await revealUnderFields(pdf, overlay, page, rects);
     const geometry = getPageGeometry(page);
     for (const { mark, rect } of pagePlacements) {
       const markRect = fitMarkRect(mark.preview, rect, geometry);
       await overlay.draw(page, embedMark(mark), getRectMatrix(geometry, markRect));
     }
-    revealUnderFields(
-      pdf,
-      page,
-      pagePlacements.map(({ rect }) => rect),
-    );
   }
 }

@@ -40,9 +40,10 @@ export async function drawWatermark(
     const geometry = getPageGeometry(page);
     const layout = layOutWatermark(geometry, image, spec);
     const matrix = getWatermarkMatrix(geometry, layout);
+    if (page.node.has(PDFName.Annots)) {
+      const box = transformBox(multiplyMatrices(matrix, geometry.displayMatrix), [0, 0, 1, 1]);
+      await revealUnderFields(pdf, overlay, page, [toPageRect(geometry, box)]);
+    }
     await overlay.draw(page, formRef, matrix);
-    if (!page.node.has(PDFName.Annots)) continue;
-    const box = transformBox(multiplyMatrices(matrix, geometry.displayMatrix), [0, 0, 1, 1]);
-    revealUnderFields(pdf, page, [toPageRect(geometry, box)]);
   }
 }
