@@ -19,6 +19,9 @@ import type { LibraryPaths } from './libraryPaths';
  */
 const ROWIDS_PER_DOCUMENT = 4096;
 
+/** A batch of results is first sought among this many documents for each result up to its end. */
+const CANDIDATES_PER_RESULT = 5;
+
 export interface IndexingTask {
   document: Document;
   indexedPageCount: number;
@@ -78,28 +81,68 @@ export class TextIndexRepo {
 
   /** Finds the documents that have all `words` in their title or on one page, title matches first. */
   async searchDocuments(words: string[], options: DocumentListOptions): Promise<DocumentMatch[]> {
+    // Grouping every page of a common word takes half of its search, and the first documents in
+    // the sort order already fill the batch.
+    const { limit = Infinity, offset = 0 } = options;
+    const candidateCount = (offset + limit) * CANDIDATES_PER_RESULT;
+    if (candidateCount < (await this.countDocuments(options))) {
+      const matches = await this.queryMatches(words, options, candidateCount);
+      if (matches.length === limit) return matches;
+    }
+    return this.queryMatches(words, options, null);
+  }
+
+  private async countDocuments(options: DocumentListOptions): Promise<number> {
+    const [row] = await this.database.query<{ document_count: number }>(
+      `SELECT count(*) AS document_count FROM documents WHERE ${getFilterSql(options)}`,
+    );
+    return row?.document_count ?? 0;
+  }
+
+  /** Searches the first `candidateCount` title matches and documents in the sort order, or all. */
+  private async queryMatches(
+    words: string[],
+    options: DocumentListOptions,
+    candidateCount: number | null,
+  ): Promise<DocumentMatch[]> {
     const isTitleMatchSql = words.map(() => 'instr(folded_title, ?)').join(' AND ');
-    const orderBySql = `is_title_match DESC, ${getOrderSql(options)}`;
+    const isCandidateSql =
+      candidateCount === null ? 'TRUE' : `rowid / ${ROWIDS_PER_DOCUMENT} IN candidates`;
+    const filterSql = getFilterSql(options);
+    const orderSql = getOrderSql(options);
     const rows = await this.database.query<
       DocumentRow & { page_rowid: number | null; page_text: string | null }
     >(
-      `WITH matches AS (
+      `WITH title_matches AS (
+         SELECT row_id FROM documents WHERE ${filterSql} AND ${isTitleMatchSql}
+         ORDER BY ${orderSql} LIMIT ?
+       ), first_documents AS (
+         SELECT row_id FROM documents WHERE ${filterSql} ORDER BY ${orderSql} LIMIT ?
+       ), candidates AS (
+         SELECT row_id FROM title_matches UNION ALL SELECT row_id FROM first_documents
+       ), matches AS (
          SELECT row_id, min(page_rowid) AS page_rowid, max(is_title_match) AS is_title_match
          FROM (
            SELECT rowid / ${ROWIDS_PER_DOCUMENT} AS row_id, min(rowid) AS page_rowid,
                   0 AS is_title_match
-           FROM page_texts WHERE page_texts MATCH ? GROUP BY 1
+           FROM page_texts WHERE page_texts MATCH ? AND ${isCandidateSql} GROUP BY 1
            UNION ALL
-           SELECT row_id, NULL, 1 FROM documents WHERE ${isTitleMatchSql}
+           SELECT row_id, NULL, 1 FROM title_matches
          )
          GROUP BY row_id
        ), results AS (
          SELECT matches.* FROM matches JOIN documents USING (row_id)
-         WHERE ${getFilterSql(options)} ORDER BY ${orderBySql} LIMIT ? OFFSET ?
+         WHERE ${filterSql} ORDER BY is_title_match DESC, ${orderSql} LIMIT ? OFFSET ?
        )
        SELECT *, (SELECT text FROM page_texts WHERE rowid = page_rowid) AS page_text
-       FROM results JOIN documents USING (row_id) ORDER BY ${orderBySql}`,
-      [createMatchExpression(words), ...words.map(foldText), ...getPagingParameters(options)],
+       FROM results JOIN documents USING (row_id) ORDER BY is_title_match DESC, ${orderSql}`,
+      [
+        ...words.map(foldText),
+        candidateCount ?? -1,
+        candidateCount,
+        createMatchExpression(words),
+        ...getPagingParameters(options),
+      ],
     );
     return rows.map((row) => ({
       document: parseDocumentRow(row, this.paths),

@@ -90,6 +90,44 @@ test('searchLibrary can be limited to favourites', async () => {
   expect(await searchTitles('kettle', { isFavouritesOnly: true })).toEqual(['Starred']);
 });
 
+test('searchLibrary returns the same results in batches as at once', async () => {
+  const template = await importTextPdf(context);
+  const text = fc.constantFrom('kettle', 'kettles', 'lease', 'lease kettle', 'rent', 'tax', 'fee');
+  const entry = fc.record({
+    title: fc.oneof({ arbitrary: fc.constant('Scan'), weight: 20 }, text),
+    sizeBytes: fc.nat(),
+    isFavourite: fc.boolean(),
+    pageTexts: fc.array(text, { maxLength: 3 }),
+  });
+  const entries = fc.sample(entry, { seed: 1, numRuns: 80 });
+  for (const [index, { pageTexts, ...fields }] of entries.entries()) {
+    const document = { ...template, ...fields, id: `document-${index}` };
+    await context.repo.documents.insertDocument({
+      document,
+      ancestorIds: [],
+      annotations: [],
+      ocrResults: [],
+    });
+    await context.repo.textIndex.addPageTexts(document.id, 0, pageTexts);
+  }
+  const listOptions = fc.record({
+    sortOrder: fc.constantFrom('date', 'name', 'size'),
+    isFavouritesOnly: fc.boolean(),
+  });
+  const batch = fc.record({ offset: fc.nat(8), limit: fc.integer({ min: 1, max: 5 }) });
+
+  await fc.assert(
+    fc.asyncProperty(text, listOptions, batch, async (query, options, { offset, limit }) => {
+      const allResults = await searchLibrary(context, query, options);
+
+      const results = await searchLibrary(context, query, { ...options, offset, limit });
+
+      expect(results).toEqual(allResults.slice(offset, offset + limit));
+    }),
+    { seed: 1, numRuns: 200 },
+  );
+});
+
 test('searchLibrary accepts any query', async () => {
   await addIndexedDocument('Receipt', ['kettle']);
   const syntax = fc.constantFrom(
