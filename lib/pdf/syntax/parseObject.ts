@@ -32,6 +32,7 @@ export function parseName(token: string): PDFName {
 export class ObjectParser {
   /** Names, numbers and references are immutable, recur often, and are slow to construct. */
   private readonly valueByToken = new Map(KEYWORD_VALUES);
+  private readonly nameByToken = new Map<string, PDFName>();
   private valueCount = 0;
 
   constructor(private readonly context: PDFContext) {}
@@ -67,17 +68,23 @@ export class ObjectParser {
 
   private parseDict(lexer: Lexer, depth: number): PDFDict {
     assertWithinLimit('nestingDepth', depth);
-    const dict = PDFDict.withContext(this.context);
+    const entries = new Map<PDFName, PDFObject>();
     for (let token = lexer.readToken(); token !== '>>'; token = lexer.readToken()) {
-      const key = this.parseValue(lexer, token, depth);
-      if (!(key instanceof PDFName)) {
-        throw new SyntaxError(`The dictionary key before position ${lexer.position} is not a name`);
-      }
+      const key = this.nameByToken.get(token) ?? this.parseKey(lexer, token);
       const valueToken = lexer.readToken();
       if (valueToken === '>>') break;
-      dict.set(key, this.parseValue(lexer, valueToken, depth));
+      entries.set(key, this.parseValue(lexer, valueToken, depth));
     }
-    return dict;
+    return PDFDict.fromMapWithContext(entries, this.context);
+  }
+
+  private parseKey(lexer: Lexer, token: string): PDFName {
+    if (token[0] !== '/') {
+      throw new SyntaxError(`The dictionary key before position ${lexer.position} is not a name`);
+    }
+    const key = parseName(token);
+    this.nameByToken.set(token, key);
+    return key;
   }
 }
 

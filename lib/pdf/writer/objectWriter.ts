@@ -25,7 +25,8 @@ const MAX_INTEGER = 2 ** 32 - 1;
 export class ObjectWriter {
   /** The offset of object `n` is at index `n - 1`. */
   readonly offsets: number[] = [];
-  private readonly numberByKey = new Map<PDFObject, number>();
+  /** References, and the names and numbers that recur on every page. */
+  private readonly syntaxByObject = new Map<PDFObject, string>();
   private readonly pendingObjects: { objectNumber: number; key: PDFRef | PDFStream }[] = [];
 
   constructor(
@@ -37,28 +38,16 @@ export class ObjectWriter {
   /** Returns the number for an object that the caller writes. References to `key` will mean it. */
   reserveNumber(key?: PDFObject): number {
     const objectNumber = this.offsets.push(0);
-    if (key && !this.numberByKey.has(key)) this.numberByKey.set(key, objectNumber);
+    if (key && !this.syntaxByObject.has(key)) this.syntaxByObject.set(key, `${objectNumber} 0 R`);
     return objectNumber;
   }
 
-  /** Returns the syntax of `object`, and queues each object that it refers to. */
-  serializeObject(object: PDFObject): string {
-    if (object instanceof PDFName) return object.asString();
-    if (object instanceof PDFRef || object instanceof PDFStream) {
-      return `${this.numberByKey.get(object) ?? this.queueObject(object)} 0 R`;
-    }
-    if (object instanceof PDFDict) return `<<${this.serializeEntries(object)}>>`;
-    if (object instanceof PDFArray) {
-      const elements = object.asArray().map((element) => this.serializeObject(element));
-      return `[${elements.join(' ')}]`;
-    }
-    return object instanceof PDFNumber ? formatNumber(object) : object.toString();
-  }
-
+  /** Returns the syntax of the entries, and queues each object that they refer to. */
   serializeEntries(dict: PDFDict, omittedKey?: PDFName): string {
     let text = '';
     dict.asMap().forEach((value, key) => {
-      if (key !== omittedKey) text += `${key.asString()} ${this.serializeObject(value)}`;
+      if (key === omittedKey) return;
+      text += `${key.asString()} ${this.syntaxByObject.get(value) ?? this.serializeObject(value)}`;
     });
     return text;
   }
@@ -85,10 +74,23 @@ export class ObjectWriter {
     this.pendingObjects.length = 0;
   }
 
-  private queueObject(key: PDFRef | PDFStream): number {
-    const objectNumber = this.reserveNumber(key);
-    this.pendingObjects.push({ objectNumber, key });
-    return objectNumber;
+  /** Callers look in `syntaxByObject` first. */
+  private serializeObject(object: PDFObject): string {
+    if (object instanceof PDFDict) return `<<${this.serializeEntries(object)}>>`;
+    if (object instanceof PDFArray) {
+      const elements = object
+        .asArray()
+        .map((element) => this.syntaxByObject.get(element) ?? this.serializeObject(element));
+      return `[${elements.join(' ')}]`;
+    }
+    if (object instanceof PDFRef || object instanceof PDFStream) {
+      const objectNumber = this.reserveNumber(object);
+      this.pendingObjects.push({ objectNumber, key: object });
+      return `${objectNumber} 0 R`;
+    }
+    const syntax = object instanceof PDFNumber ? formatNumber(object) : object.toString();
+    this.syntaxByObject.set(object, syntax);
+    return syntax;
   }
 
   private async writeStream(objectNumber: number, stream: PDFStream): Promise<void> {
