@@ -6,12 +6,14 @@ import { DocumentCard } from '@/components/library/DocumentCard';
 import { TOOLS } from '@/components/tools/toolRegistry';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Notice } from '@/components/ui/Notice';
 import { StateView } from '@/components/ui/StateView';
 import { ToolFrame } from '@/components/ui/ToolFrame';
 import { useDocumentNavigation } from '@/hooks/useDocumentNavigation';
 import { countFiles, type ExportRequest } from '@/lib/features/export/exportRequest';
 import { createExportName } from '@/lib/features/export/fileNames';
 import type { Document } from '@/lib/model/document';
+import { formatPageList } from '@/lib/text/format';
 
 import { describeFiles, describePageRange } from './describeExport';
 
@@ -59,6 +61,11 @@ export function ExportResult({
           subtitle={`${request.format.toUpperCase()} · ${describePageRange(request)}`}
         />
       </View>
+      {request.omittedPageIndexes && (
+        <Notice kind="warning">
+          {`Left out ${formatPageList(request.omittedPageIndexes)}, which Sheaf can't read.`}
+        </Notice>
+      )}
     </ToolFrame>
   );
 }

@@ -5,14 +5,13 @@ import { DocumentCard } from '@/components/library/DocumentCard';
 import { TOOLS } from '@/components/tools/toolRegistry';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { IconTile } from '@/components/ui/IconTile';
 import { ToolFrame } from '@/components/ui/ToolFrame';
 import { useDocumentSession } from '@/context/documentSession';
 import { isShareable } from '@/lib/features/export/exportRequest';
 import type { Annotation } from '@/lib/model/annotation';
 
 import { ExportOptions } from './ExportOptions';
+import { ExportQuestionSheet } from './ExportQuestionSheet';
 import { ExportResult } from './ExportResult';
 import { ExportSummary } from './ExportSummary';
 import { useExportForm } from './useExportForm';
@@ -24,7 +23,7 @@ const { heading } = TOOLS.export;
 export function ExportSteps({ annotations }: { annotations: Annotation[] }): ReactElement {
   const { document } = useDocumentSession();
   const form = useExportForm(document);
-  const { job, exportJob, needsConfirmation, startExport, clearExport } = useExportJob(annotations);
+  const { job, exportJob, refusal, startExport, clearExport } = useExportJob(annotations);
   const { request } = form;
 
   if (exportJob?.state === 'done' && exportJob.destination === 'save') {
@@ -60,17 +59,11 @@ export function ExportSteps({ annotations }: { annotations: Annotation[] }): Rea
       )}
       <ExportOptions document={document} annotations={annotations} form={form} />
       <JobSheet job={job} {...heading} title="Exporting" />
-      {exportJob && (
-        <ConfirmSheet
-          isVisible={needsConfirmation}
-          leading={<IconTile icon="certificate-outline" tone="amber" />}
-          title="This PDF has a certificate signature"
-          message="This export will not keep that signature valid. To keep it, export all pages without annotations."
-          confirmLabel="Export anyway"
-          cancelLabel="Go back"
-          onConfirm={() =>
-            startExport({ ...exportJob, mayInvalidateSignature: true }, exportJob.destination)
-          }
+      {exportJob && refusal && (
+        <ExportQuestionSheet
+          refusal={refusal}
+          request={exportJob}
+          onConfirm={(confirmedRequest) => startExport(confirmedRequest, exportJob.destination)}
           onClose={clearExport}
         />
       )}

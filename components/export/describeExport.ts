@@ -5,7 +5,7 @@ import {
   type PageRange,
 } from '@/lib/features/export/exportRequest';
 import type { Annotation } from '@/lib/model/annotation';
-import { formatCount, formatPageRange } from '@/lib/text/format';
+import { formatCount, formatPageList, formatPageRange } from '@/lib/text/format';
 
 /** Returns "1 PDF" or, for example, "3 images". */
 export function describeFiles(request: ExportRequest): string {
@@ -14,6 +14,10 @@ export function describeFiles(request: ExportRequest): string {
 
 export function describePageRange({ pageFrom, pageTo }: PageRange): string {
   return formatPageRange(pageFrom, pageTo);
+}
+
+export function describeDamagedPages(pageIndexes: number[]): string {
+  return `This file is damaged, and Sheaf can't read ${formatPageList(pageIndexes)}.`;
 }
 
 /** Returns, for example, "2 highlights, 1 note". */

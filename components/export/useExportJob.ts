@@ -4,6 +4,7 @@ import { useDocumentSession } from '@/context/documentSession';
 import { playSuccessHaptic } from '@/hooks/haptics';
 import { type Job, useJob } from '@/hooks/useJob';
 import { CertificateSignatureError } from '@/lib/features/export/certificateSignatureError';
+import { DamagedPagesError } from '@/lib/features/export/damagedPagesError';
 import {
   type ExportDestination,
   type ExportJob,
@@ -13,12 +14,14 @@ import {
 import type { Annotation } from '@/lib/model/annotation';
 import { showToast } from '@/stores/toast';
 
+export type ExportRefusal = CertificateSignatureError | DamagedPagesError;
+
 interface ExportJobControl {
   job: Job;
   /** The latest export. It is `queued` while it waits for a password or a confirmation. */
   exportJob: ExportJob | null;
-  /** True when the queued export would invalidate a certificate signature. */
-  needsConfirmation: boolean;
+  /** Why the queued export needs a confirmation. */
+  refusal: ExportRefusal | null;
   startExport(request: ExportRequest, destination: ExportDestination): Promise<void>;
   clearExport(): void;
 }
@@ -27,7 +30,7 @@ export function useExportJob(annotations: Annotation[]): ExportJobControl {
   const { document, requestUnlock } = useDocumentSession();
   const job = useJob();
   const [exportJob, setExportJob] = useState<ExportJob | null>(null);
-  const [needsConfirmation, setNeedsConfirmation] = useState(false);
+  const [refusal, setRefusal] = useState<ExportRefusal | null>(null);
 
   async function startExport(
     request: ExportRequest,
@@ -37,7 +40,7 @@ export function useExportJob(annotations: Annotation[]): ExportJobControl {
       setExportJob({ ...request, documentId: document.id, destination, state });
 
     setState('queued');
-    setNeedsConfirmation(false);
+    setRefusal(null);
     const needsSource = !isExactCopy(document, request, annotations);
     const source = needsSource ? await requestUnlock() : null;
     if (needsSource && !source) return setState('cancelled');
@@ -57,10 +60,11 @@ export function useExportJob(annotations: Annotation[]): ExportJobControl {
           if (outcome === 'cancelled') showToast('Cancelled. Nothing was saved.');
         },
         onError(error) {
-          const isSigned = error instanceof CertificateSignatureError;
-          setState(isSigned ? 'queued' : 'failed');
-          setNeedsConfirmation(isSigned);
-          return isSigned;
+          const isRefused =
+            error instanceof CertificateSignatureError || error instanceof DamagedPagesError;
+          setState(isRefused ? 'queued' : 'failed');
+          setRefusal(isRefused ? error : null);
+          return isRefused;
         },
       },
     );
@@ -68,8 +72,8 @@ export function useExportJob(annotations: Annotation[]): ExportJobControl {
 
   function clearExport(): void {
     setExportJob(null);
-    setNeedsConfirmation(false);
+    setRefusal(null);
   }
 
-  return { job, exportJob, needsConfirmation, startExport, clearExport };
+  return { job, exportJob, refusal, startExport, clearExport };
 }

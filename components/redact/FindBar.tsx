@@ -10,9 +10,10 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/context/theme';
 import type { TermSearch } from '@/lib/features/redact/termSearch';
+import { formatPageList } from '@/lib/text/format';
 import type { DraftMark } from '@/stores/redaction';
 
-import { describeOtherMatches, describePages } from './describeRedaction';
+import { describeOtherMatches } from './describeRedaction';
 import type { TermSearcher } from './useTermSearch';
 
 const MAX_TERM_LENGTH = 200;
@@ -97,7 +98,7 @@ export function FindBar({ searcher, searches, marks, onDeleteTerm }: FindBarProp
         <View style={styles.inset}>
           <Notice kind="warning">
             {unsearchablePageIndexes.length <= MAX_NAMED_PAGE_COUNT
-              ? `Couldn't search ${describePages(unsearchablePageIndexes)}.`
+              ? `Couldn't search ${formatPageList(unsearchablePageIndexes)}.`
               : `Couldn't search ${unsearchablePageIndexes.length} pages.`}{' '}
             Check by eye.
           </Notice>

@@ -7,9 +7,9 @@ import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import type { Redaction, RedactionResult } from '@/lib/features/redact/redaction';
-import { formatCount } from '@/lib/text/format';
+import { formatCount, formatPageList } from '@/lib/text/format';
 
-import { describeMarks, describePages } from './describeRedaction';
+import { describeMarks } from './describeRedaction';
 
 export interface RedactionReport extends RedactionResult, Redaction {
   unsearchablePageIndexes: number[];
@@ -41,12 +41,12 @@ export function RedactionOutcome({ report }: { report: RedactionReport }): React
     >
       {exemptPageIndexes.length > 0 && (
         <Notice kind="warning">
-          {`You unmarked a match on ${describePages(exemptPageIndexes)}, so the copy may still show it.`}
+          {`You unmarked a match on ${formatPageList(exemptPageIndexes)}, so the copy may still show it.`}
         </Notice>
       )}
       {unsearchablePageIndexes.length > 0 && (
         <Notice kind="warning">
-          {`Sheaf couldn't search ${describePages(unsearchablePageIndexes)}. Look before you share.`}
+          {`Sheaf couldn't search ${formatPageList(unsearchablePageIndexes)}. Look before you share.`}
         </Notice>
       )}
       <RowGroup title="What was checked">

@@ -14,9 +14,7 @@ import { playSelectionHaptic } from '@/hooks/haptics';
 import { useTheme } from '@/hooks/useTheme';
 import type { SensitiveValueKind } from '@/lib/features/redact/detectSensitiveValues';
 import type { Suggestion } from '@/lib/features/redact/listSuggestions';
-import { formatCount } from '@/lib/text/format';
-
-import { describePages } from './describeRedaction';
+import { formatCount, formatPageList } from '@/lib/text/format';
 
 const APPEARANCE_BY_KIND: Record<SensitiveValueKind, { label: string; icon: IconName }> = {
   account: { label: 'Account number', icon: 'bank-outline' },
@@ -38,7 +36,7 @@ function SuggestionRow({ suggestion, isChecked, onToggle }: SuggestionRowProps):
   const { text, kind, pageIndexes } = suggestion;
   const { label, icon } = APPEARANCE_BY_KIND[kind];
   const pages =
-    pageIndexes.length > 2 ? formatCount(pageIndexes.length, 'page') : describePages(pageIndexes);
+    pageIndexes.length > 2 ? formatCount(pageIndexes.length, 'page') : formatPageList(pageIndexes);
   return (
     <Touchable
       role="checkbox"

@@ -5,8 +5,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { IconTile } from '@/components/ui/IconTile';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-
-import { describePages } from './describeRedaction';
+import { formatPageList } from '@/lib/text/format';
 
 interface UnsearchablePagesSheetProps {
   pageIndexes: number[];
@@ -39,7 +38,7 @@ export function UnsearchablePagesSheet({
       }
     >
       <Text color="textSecondary">
-        {`Sheaf couldn't read the text on ${describePages(pageIndexes)}. Anything private there stays visible unless you mark it yourself.`}
+        {`Sheaf couldn't read the text on ${formatPageList(pageIndexes)}. Anything private there stays visible unless you mark it yourself.`}
       </Text>
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import { formatCount, formatDate, formatFileSize } from './format';
+import { formatCount, formatDate, formatFileSize, formatPageList } from './format';
 
 test.each([
   [0, '0 KB'],
@@ -27,4 +27,13 @@ test.each([
   ['31 Dec 2026', new Date(2026, 11, 31)],
 ])('formatDate returns %s by the local calendar', (expected, date) => {
   expect(formatDate(date.toISOString(), new Date(2027, 0, 10, 9, 41))).toBe(expected);
+});
+
+test.each([
+  [[2], 'page 3'],
+  [[0, 1], 'pages 1 and 2'],
+  [[0, 1, 2], 'pages 1 to 3'],
+  [[0, 3, 4, 5, 6, 8], 'pages 1, 4 to 7 and 9'],
+])('formatPageList formats %j as %j', (pageIndexes, expectedText) => {
+  expect(formatPageList(pageIndexes)).toBe(expectedText);
 });

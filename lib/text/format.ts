@@ -37,3 +37,18 @@ export function formatPageRange(firstNumber: number, lastNumber: number): string
     ? `Page ${firstNumber}`
     : `Pages ${firstNumber} to ${lastNumber}`;
 }
+
+/** Returns "page 3", or "pages 1, 4 to 7 and 9". `pageIndexes` is ascending and not empty. */
+export function formatPageList(pageIndexes: number[]): string {
+  const runs: number[][] = [];
+  for (const pageIndex of pageIndexes) {
+    const run = runs.at(-1);
+    if (run?.at(-1) === pageIndex) run.push(pageIndex + 1);
+    else runs.push([pageIndex + 1]);
+  }
+  const parts = runs.flatMap<string | number>((run) =>
+    run.length > 2 ? `${run[0]} to ${run.at(-1)}` : run,
+  );
+  const list = [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
+  return `${pageIndexes.length === 1 ? 'page' : 'pages'} ${list}`;
+}

@@ -5,10 +5,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { DEFAULT_SETTINGS } from '@/lib/model/settings';
 import { saveSettings } from '@/lib/storage/settings';
 import { storeAnnotation } from '@/tests/support/annotationFixtures';
-import { addCertificateSignature } from '@/tests/support/exportFixtures';
+import { addCertificateSignature, createDamagedPagePdf } from '@/tests/support/exportFixtures';
 import { pressSystemBack, renderApp } from '@/tests/support/renderApp';
 import { findButton, pressButton, pressControl, typeText } from '@/tests/support/screenControls';
-import { createTestContext, importTextPdf } from '@/tests/support/testLibrary';
+import { createTestContext, importFixture, importTextPdf } from '@/tests/support/testLibrary';
 
 const PASSWORD = 'ten letters';
 /** A narrow page keeps the rasters small. */
@@ -83,6 +83,19 @@ describe('Export', () => {
     await submitPassword();
 
     expect(await screen.findByText('3 images saved')).toBeOnTheScreen();
+  });
+
+  test('a damaged page is named, and the other pages are exported', async () => {
+    const { id } = await importFixture(context, await createDamagedPagePdf());
+    await renderApp(context, `/document/${id}/export`);
+    await pressControl('radio', 'PNG');
+    await pressButton('Save to device');
+    await screen.findByText(/can't read page 2/);
+
+    await pressButton('Export the rest');
+
+    await screen.findByText('2 images saved');
+    expect(screen.getByText(/Left out page 2/)).toBeOnTheScreen();
   });
 
   test('JPG quality starts from the setting', async () => {

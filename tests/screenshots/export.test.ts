@@ -3,7 +3,7 @@ import { getButton, selectOption } from '@/tests/support/browser/controls';
 import { openTool } from '@/tests/support/browser/libraryPage';
 import { fillPasswords, unlockDocument } from '@/tests/support/browser/passwordSteps';
 import { annotateLease, openLease } from '@/tests/support/browser/viewer';
-import { addCertificateSignature } from '@/tests/support/exportFixtures';
+import { addCertificateSignature, createDamagedPagePdf } from '@/tests/support/exportFixtures';
 import { createTextPdf } from '@/tests/support/pdfFixtures';
 
 import { expect, test } from './fixtures';
@@ -116,4 +116,27 @@ test('Export of a long, digitally signed document', async ({ app, page, capture 
   await getButton(page, 'Share').tap();
   await expect(getButton(page, 'Export anyway')).toBeVisible();
   await capture('export-certificate');
+});
+
+test('Export of a document with a damaged page', async ({ app, page, capture }) => {
+  await app.open({
+    documents: [{ title: 'Receipts', bytes: await createDamagedPagePdf() }],
+    route: ([{ id }]) => `/document/${id}/export`,
+  });
+  await selectOption(page, 'PNG');
+  await getButton(page, 'Save to device').tap();
+  await expect(getButton(page, 'Export the rest')).toBeVisible();
+  await capture('export-damaged');
+
+  await getButton(page, 'Export the rest').tap();
+  await expect(page.getByText('2 images saved')).toBeVisible();
+  await capture('export-damaged-done');
+
+  await getButton(page, 'Export again').tap();
+  await selectOption(page, 'Range');
+  await page.getByLabel('From page').fill('2');
+  await page.getByLabel('To page', { exact: true }).fill('2');
+  await getButton(page, 'Share').tap();
+  await expect(page.getByText(/Choose other pages/)).toBeVisible();
+  await capture('export-damaged-only');
 });

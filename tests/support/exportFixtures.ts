@@ -8,6 +8,7 @@ import {
   type ExportRequest,
 } from '@/lib/features/export/exportRequest';
 
+import { createTextPdf } from './pdfFixtures';
 import type { TestContext } from './testLibrary';
 
 /** Exports with `changes` to the default request, and returns the files that left the app. */
@@ -27,4 +28,13 @@ export async function exportFiles(
 export function addCertificateSignature({ catalog, context }: PDFDocument) {
   const field = context.register(context.obj({ FT: 'Sig', V: { ByteRange: [0, 1, 2, 3] } }));
   catalog.set(PDFName.of('AcroForm'), context.obj({ Fields: [field] }));
+}
+
+/** Three pages, of which the engine cannot load the second. */
+export function createDamagedPagePdf() {
+  const page = { sizePt: [100, 140] };
+  return createTextPdf({
+    pages: [page, page, page],
+    customize: (pdf) => pdf.context.delete(pdf.getPage(1).ref),
+  });
 }

@@ -3,13 +3,22 @@ import { basename } from 'node:path';
 
 import { createJobContext } from '@/lib/documents/context';
 import { MARK_RECT, storeAnnotation } from '@/tests/support/annotationFixtures';
-import { addCertificateSignature, exportFiles } from '@/tests/support/exportFixtures';
+import {
+  addCertificateSignature,
+  createDamagedPagePdf,
+  exportFiles,
+} from '@/tests/support/exportFixtures';
 import { readPageTexts, renderPagePixels } from '@/tests/support/inspectPdf';
 import { listFiles } from '@/tests/support/listFiles';
 import { matchRect } from '@/tests/support/pageChanges';
 import { findInkRect, readImagePixels } from '@/tests/support/pixels';
 import { dumpPdfObjects, getEncryptionRevision } from '@/tests/support/qpdf';
-import { createTestContext, importTextPdf, openTextPdf } from '@/tests/support/testLibrary';
+import {
+  createTestContext,
+  importTextPdf,
+  openFixture,
+  openTextPdf,
+} from '@/tests/support/testLibrary';
 
 import { CertificateSignatureError } from './certificateSignatureError';
 import { exportDocument } from './exportDocument';
@@ -139,6 +148,30 @@ describe('as images', () => {
 
     const images = await Promise.all(paths.map(readImagePixels));
     expect(images.map((image) => findInkRect(image))).toEqual([null, matchRect(MARK_RECT)]);
+  });
+
+  describe.each([
+    ['without annotations', false],
+    ['with annotations', true],
+  ])('a page that cannot be loaded, %s,', (_description, includesAnnotations) => {
+    async function exportDamagedPdf(changes = {}) {
+      const source = await openFixture(context, await createDamagedPagePdf());
+      await storeAnnotation(context, source.document, { pageIndex: 2 });
+      return exportFiles(context, source, { format: 'png', includesAnnotations, ...changes });
+    }
+
+    test('is named in the refusal', async () => {
+      await expect(exportDamagedPdf()).rejects.toMatchObject({ pageIndexes: [1] });
+    });
+
+    test('is left out on request', async () => {
+      const paths = await exportDamagedPdf({ omittedPageIndexes: [1] });
+
+      expect(paths.map((path) => basename(path))).toEqual([
+        'Fixture - page 1.png',
+        'Fixture - page 3.png',
+      ]);
+    });
   });
 
   test('a lower JPG quality gives a smaller file', async () => {

@@ -23,6 +23,8 @@ export interface ExportRequest extends PageRange {
   includesAnnotations: boolean;
   /** Without it, rewriting a PDF that has a certificate signature is refused. */
   mayInvalidateSignature?: boolean;
+  /** Pages of the range that get no image. Any other page that cannot be loaded is refused. */
+  omittedPageIndexes?: number[];
 }
 
 export interface ExportJob extends ExportRequest {
@@ -68,8 +70,13 @@ export function listPageIndexes(range: PageRange): number[] {
   return Array.from({ length: countPages(range) }, (_, index) => range.pageFrom - 1 + index);
 }
 
+export function listImagePageIndexes(request: ExportRequest): number[] {
+  const omittedPageIndexes = new Set(request.omittedPageIndexes);
+  return listPageIndexes(request).filter((pageIndex) => !omittedPageIndexes.has(pageIndex));
+}
+
 export function countFiles(request: ExportRequest): number {
-  return request.format === 'pdf' ? 1 : countPages(request);
+  return request.format === 'pdf' ? 1 : listImagePageIndexes(request).length;
 }
 
 export function isShareable(request: ExportRequest): boolean {
