@@ -1,13 +1,13 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 
-import { DiscardSheet } from '@/components/job/DiscardSheet';
 import { JobSheet } from '@/components/job/JobSheet';
 import { describeDiscard } from '@/components/scan/describeDiscard';
 import { ScanActionSheets } from '@/components/scan/ScanActionSheets';
 import { ScanOptions } from '@/components/scan/ScanOptions';
 import { ScanPageGrid } from '@/components/scan/ScanPageGrid';
 import { Button } from '@/components/ui/Button';
+import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { StateView } from '@/components/ui/StateView';

@@ -1,22 +1,15 @@
 import { useEffect, useState } from 'react';
 
 import { closeDocument, openDocument, type OpenDocument } from '@/lib/documents/openDocument';
+import { openWithPassword } from '@/lib/features/import/openWithPassword';
 import { PageRenderer } from '@/lib/features/viewer/pageRenderer';
-import { describeError } from '@/lib/model/describeError';
 import type { Document } from '@/lib/model/document';
 import { hasErrorCode } from '@/lib/model/errors';
 import { showErrorToast, showToast } from '@/stores/toast';
 
 import { useLibrary } from './useLibrary';
 import { useMountedRef } from './useMountedRef';
-
-interface PasswordRequest {
-  documentId: string;
-  title: string;
-  errorMessage: string | null;
-  /** Null skips the document. */
-  answer(password: string | null): void;
-}
+import { usePasswordRequest, type PasswordRequest } from './usePasswordRequest';
 
 interface AppendedDocuments {
   isOpening: boolean;
@@ -29,7 +22,7 @@ interface AppendedDocuments {
 export function useAppendedDocuments(onOpen: (source: OpenDocument) => void): AppendedDocuments {
   const library = useLibrary();
   const [rendererBySource] = useState(() => new Map<OpenDocument, PageRenderer>());
-  const [passwordRequest, setPasswordRequest] = useState<PasswordRequest | null>(null);
+  const { passwordRequest, requestPassword } = usePasswordRequest();
   const [isOpening, setIsOpening] = useState(false);
   const isMounted = useMountedRef();
 
@@ -42,33 +35,23 @@ export function useAppendedDocuments(onOpen: (source: OpenDocument) => void): Ap
     };
   }, [library, rendererBySource]);
 
+  /** Resolves with null when the user gives no password. */
   async function unlockDocument(document: Document): Promise<OpenDocument | null> {
-    let errorMessage: string | null = null;
-    for (;;) {
-      const password = await new Promise<string | null>((answer) =>
-        setPasswordRequest({
-          documentId: document.id,
-          title: document.title,
-          errorMessage,
-          answer,
-        }),
+    try {
+      return await openWithPassword(
+        (password) => openDocument(library, document, password),
+        ({ wasIncorrect }) => requestPassword(document.title, wasIncorrect),
       );
-      if (password === null) return null;
-      try {
-        return await openDocument(library, document, password);
-      } catch (error) {
-        if (!hasErrorCode(error, 'WrongPassword')) throw error;
-        errorMessage = describeError(error).message;
-      }
+    } catch (error) {
+      if (hasErrorCode(error, 'Cancelled')) return null;
+      throw error;
     }
   }
 
   async function appendDocument(documentId: string): Promise<void> {
     const document = await library.repo.documents.findDocument(documentId);
     if (!document) return showToast("A document is no longer in the library, and wasn't added");
-    const source = document.isEncrypted
-      ? await unlockDocument(document)
-      : await openDocument(library, document, null);
+    const source = await unlockDocument(document);
     if (!source) return showToast(`${document.title} wasn't added`);
     if (!isMounted.current) return closeDocument(library, source);
     rendererBySource.set(source, new PageRenderer(library.services, source));
@@ -79,7 +62,6 @@ export function useAppendedDocuments(onOpen: (source: OpenDocument) => void): Ap
     setIsOpening(true);
     for (const documentId of documentIds) {
       await appendDocument(documentId).catch(showErrorToast);
-      setPasswordRequest(null);
     }
     setIsOpening(false);
   }

@@ -11,15 +11,9 @@ import { showErrorToast, showToast } from '@/stores/toast';
 import { playErrorHaptic, playSuccessHaptic } from './haptics';
 import { useDocumentNavigation } from './useDocumentNavigation';
 import { useJob, type Job } from './useJob';
+import { usePasswordRequest, type PasswordRequest } from './usePasswordRequest';
 import { useServices } from './useServices';
 import { useSystemActivity } from './useSystemActivity';
-
-interface PasswordRequest {
-  fileName: string;
-  wasIncorrect: boolean;
-  /** Null skips the file. */
-  answer(password: string | null): void;
-}
 
 interface ImportFailure {
   file: ExternalFile;
@@ -42,16 +36,8 @@ export function usePdfImport(): PdfImport {
   const { pushDocument } = useDocumentNavigation();
   const job = useJob();
   const launchActivity = useSystemActivity();
-  const [passwordRequest, setPasswordRequest] = useState<PasswordRequest | null>(null);
+  const { passwordRequest, requestPassword } = usePasswordRequest();
   const [failures, setFailures] = useState<ImportFailure[]>([]);
-
-  async function requestPassword(fileName: string, wasIncorrect: boolean): Promise<string | null> {
-    const password = await new Promise<string | null>((answer) =>
-      setPasswordRequest({ fileName, wasIncorrect, answer }),
-    );
-    setPasswordRequest(null);
-    return password;
-  }
 
   async function importFile(
     context: JobContext,

@@ -2,11 +2,10 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 
-export interface UnsavedWorkGuard {
-  isConfirming: boolean;
-  /** Completes the blocked navigation. */
-  discard(): void;
-  keepEditing(): void;
+import type { DiscardConfirmation } from './useDiscardConfirmation';
+
+/** Its `discard` completes the blocked navigation. */
+export interface UnsavedWorkGuard extends DiscardConfirmation {
   /** Runs `navigate` without asking. */
   leave(navigate: () => void): void;
 }

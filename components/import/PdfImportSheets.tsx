@@ -4,24 +4,12 @@ import { FailureSheet } from '@/components/job/FailureSheet';
 import { JobSheet } from '@/components/job/JobSheet';
 import { PasswordSheet } from '@/components/ui/PasswordSheet';
 import type { PdfImport } from '@/hooks/usePdfImport';
-import { describeError } from '@/lib/model/describeError';
-import { AppError, hasErrorCode } from '@/lib/model/errors';
-
-const WRONG_PASSWORD_ERROR = new AppError('WrongPassword', 'password does not open the file');
+import { hasErrorCode } from '@/lib/model/errors';
 
 export function PdfImportSheets({ pdfImport }: { pdfImport: PdfImport }): ReactNode {
   const { job, passwordRequest, failure, dismissFailure } = pdfImport;
 
-  if (passwordRequest) {
-    return (
-      <PasswordSheet
-        subtitle={passwordRequest.fileName}
-        error={passwordRequest.wasIncorrect ? describeError(WRONG_PASSWORD_ERROR).message : null}
-        onSubmit={passwordRequest.answer}
-        onClose={() => passwordRequest.answer(null)}
-      />
-    );
-  }
+  if (passwordRequest) return <PasswordSheet key={passwordRequest.id} {...passwordRequest} />;
   if (job.isRunning || !failure) {
     return <JobSheet job={job} title="Importing" icon="file-pdf-box" tone="red" />;
   }

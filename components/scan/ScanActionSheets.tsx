@@ -1,28 +1,26 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { JobSheet } from '@/components/job/JobSheet';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { IconTile } from '@/components/ui/IconTile';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import type { Job } from '@/hooks/useJob';
 import type { ScanActions } from '@/hooks/useScanActions';
 
 /** Cancelling deletes pages that may exist nowhere else, so it asks first. */
 function PreparationSheet({ job }: { job: Job }): ReactNode {
-  const [isConfirming, setIsConfirming] = useState(false);
-  if (!isConfirming) {
-    const guardedJob = { ...job, cancel: () => setIsConfirming(true) };
+  const guard = useDiscardConfirmation(true, job.cancel);
+  if (!guard.isConfirming) {
+    const guardedJob = { ...job, cancel: guard.requestDiscard };
     return <JobSheet job={guardedJob} title="Preparing pages" icon="line-scan" tone="blue" />;
   }
   return (
-    <ConfirmSheet
-      isVisible
-      isDestructive
+    <DiscardSheet
+      guard={guard}
       title="Discard the new pages?"
       message="They are still being prepared, and won't be added."
       cancelLabel="Keep going"
-      confirmLabel="Discard"
-      onClose={() => setIsConfirming(false)}
-      onConfirm={job.cancel}
     />
   );
 }

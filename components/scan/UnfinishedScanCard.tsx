@@ -1,14 +1,15 @@
 import { router, useIsFocused } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { Row } from '@/components/ui/Row';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { SPACING } from '@/context/theme';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useScanSession } from '@/hooks/useScanSession';
 import { formatCount } from '@/lib/text/format';
 
@@ -18,7 +19,7 @@ import { ScanPageImage } from './ScanPageImage';
 /** Offers the scan that was open when the app last stopped. */
 export function UnfinishedScanCard(): ReactNode {
   const { session, discardSession } = useScanSession();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const guard = useDiscardConfirmation(true, discardSession);
   const isFocused = useIsFocused();
   const firstPage = session?.pages[0];
   if (!firstPage || !isFocused) return null;
@@ -39,21 +40,15 @@ export function UnfinishedScanCard(): ReactNode {
           label="Discard"
           accessibilityLabel="Discard unfinished scan"
           variant="secondary"
-          onPress={() => setIsConfirming(true)}
+          onPress={guard.requestDiscard}
         />
         <Button label="Resume" onPress={() => router.navigate('/scan-review')} />
       </ButtonRow>
-      <ConfirmSheet
-        isVisible={isConfirming}
-        isDestructive
+      <DiscardSheet
+        guard={guard}
         title="Discard this scan?"
         message={describeDiscard(pages.length)}
-        confirmLabel="Discard"
-        onClose={() => setIsConfirming(false)}
-        onConfirm={() => {
-          setIsConfirming(false);
-          discardSession();
-        }}
+        cancelLabel="Cancel"
       />
     </Card>
   );

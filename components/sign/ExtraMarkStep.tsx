@@ -1,6 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { DiscardSheet } from '@/components/ui/DiscardSheet';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useSignatureDraft } from '@/hooks/useSignatureDraft';
 import { useSystemBack } from '@/hooks/useSystemBack';
 import type { SignatureMark } from '@/lib/features/sign/signatureMark';
@@ -17,26 +18,21 @@ interface ExtraMarkStepProps {
 /** Creates initials or a second signature. Back returns to the page. */
 export function ExtraMarkStep({ role, onDone, onCancel }: ExtraMarkStepProps): ReactElement {
   const draftState = useSignatureDraft();
-  const [isConfirming, setIsConfirming] = useState(false);
-  useSystemBack(true, requestCancel);
-
-  function requestCancel(): void {
-    if (draftState.hasInput) setIsConfirming(true);
-    else onCancel();
-  }
+  const guard = useDiscardConfirmation(draftState.hasInput, onCancel);
+  useSystemBack(true, guard.requestDiscard);
 
   return (
     <>
-      <MarkEditor role={role} draftState={draftState} onDone={onDone} onBack={requestCancel} />
-      <ConfirmSheet
-        isVisible={isConfirming}
-        isDestructive
+      <MarkEditor
+        role={role}
+        draftState={draftState}
+        onDone={onDone}
+        onBack={guard.requestDiscard}
+      />
+      <DiscardSheet
+        guard={guard}
         title={role === 'initials' ? 'Discard these initials?' : 'Discard this signature?'}
         message="The marks that you have already placed will stay."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={onCancel}
-        onClose={() => setIsConfirming(false)}
       />
     </>
   );

@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { DiscardSheet } from '@/components/job/DiscardSheet';
+import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { useOpenDocument, usePageRenderer } from '@/context/documentSession';
 import { useLibrary } from '@/hooks/useLibrary';
 import { useSignatureDraft } from '@/hooks/useSignatureDraft';

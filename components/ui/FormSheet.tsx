@@ -1,8 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardSheet } from './DiscardSheet';
 import { Sheet, type SheetProps } from './Sheet';
 
 interface FormSheetProps extends Pick<SheetProps, 'title' | 'subtitle' | 'onClose' | 'children'> {
@@ -17,43 +19,30 @@ interface FormSheetProps extends Pick<SheetProps, 'title' | 'subtitle' | 'onClos
 /** A sheet that the user types in. It is visible while mounted. */
 export function FormSheet({
   hasUnsavedText,
-  discardTitle = 'Discard your changes?',
+  discardTitle,
   submitButton,
   secondaryButton,
   onClose,
   children,
   ...sheetProps
 }: FormSheetProps): ReactNode {
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-
-  function requestClose(): void {
-    if (hasUnsavedText) setIsConfirmingDiscard(true);
-    else onClose();
-  }
-
+  const guard = useDiscardConfirmation(hasUnsavedText, onClose);
   return (
     <Sheet
       {...sheetProps}
       isVisible
-      onClose={requestClose}
+      onClose={guard.requestDiscard}
       footer={
         <ButtonRow>
-          {secondaryButton ?? <Button label="Cancel" variant="secondary" onPress={requestClose} />}
+          {secondaryButton ?? (
+            <Button label="Cancel" variant="secondary" onPress={guard.requestDiscard} />
+          )}
           {submitButton}
         </ButtonRow>
       }
     >
       {children}
-      <ConfirmSheet
-        isVisible={isConfirmingDiscard}
-        isDestructive
-        title={discardTitle}
-        message="What you typed will be lost."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={onClose}
-        onClose={() => setIsConfirmingDiscard(false)}
-      />
+      <DiscardSheet guard={guard} title={discardTitle} message="What you typed will be lost." />
     </Sheet>
   );
 }

@@ -6,7 +6,7 @@ import { readPageTexts } from '@/tests/support/inspectPdf';
 import { listFiles } from '@/tests/support/listFiles';
 import { pressSystemBack, renderApp } from '@/tests/support/renderApp';
 import { addTestImages, createNumberedImages } from '@/tests/support/scanPages';
-import { pressButton, pressControl } from '@/tests/support/screenControls';
+import { pressButton, pressControl, typeText } from '@/tests/support/screenControls';
 import { createTestContext, importTextPdf } from '@/tests/support/testLibrary';
 
 let context;
@@ -118,6 +118,34 @@ describe('Pages', () => {
     await screen.findByText('Pages extracted');
     const [copy] = await context.repo.documents.listDocuments();
     expect(await readPageTexts(copy.filePath)).toEqual(['Page 1', 'Page 3']);
+  });
+
+  describe('with a protected document to merge', () => {
+    async function appendProtectedDocument() {
+      const { id } = await importTextPdf(context);
+      const payslip = await importTextPdf(context, { title: 'Payslip', password: 'ten letters' });
+      await renderApp(context, `/document/${id}/pages?append=${payslip.id}`);
+    }
+
+    test('a wrong password can be retried', async () => {
+      await appendProtectedDocument();
+      await typeText('Password', 'not correct');
+      await pressButton('Open');
+      await screen.findByText('Incorrect password');
+
+      await typeText('Password', 'ten letters');
+      await pressButton('Open');
+
+      expect(await screen.findByLabelText('Page 2 of 2. From Payslip')).toBeOnTheScreen();
+    });
+
+    test('Cancel says that the document was not added', async () => {
+      await appendProtectedDocument();
+
+      await pressButton('Cancel');
+
+      expect(await screen.findByText("Payslip wasn't added")).toBeOnTheScreen();
+    });
   });
 
   test('system back asks before it discards an edit', async () => {

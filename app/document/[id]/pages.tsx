@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 
-import { DiscardSheet } from '@/components/job/DiscardSheet';
 import { JobSheet } from '@/components/job/JobSheet';
 import { ToolResult } from '@/components/job/ToolResult';
 import type { PageGridHandle } from '@/components/page-grid/types';
@@ -11,6 +10,7 @@ import { PagesFooter } from '@/components/pages/PagesFooter';
 import { PagesHeader } from '@/components/pages/PagesHeader';
 import { TOOLS } from '@/components/tools/toolRegistry';
 import { Button } from '@/components/ui/Button';
+import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { PasswordSheet } from '@/components/ui/PasswordSheet';
 import { Screen } from '@/components/ui/Screen';
 import { StateView } from '@/components/ui/StateView';
@@ -114,15 +114,7 @@ export default function PagesScreen(): ReactNode {
           onSave={savePages}
         />
       )}
-      {passwordRequest && (
-        <PasswordSheet
-          key={passwordRequest.documentId}
-          subtitle={passwordRequest.title}
-          error={passwordRequest.errorMessage}
-          onSubmit={passwordRequest.answer}
-          onClose={() => passwordRequest.answer(null)}
-        />
-      )}
+      {passwordRequest && <PasswordSheet key={passwordRequest.id} {...passwordRequest} />}
       <JobSheet job={job} {...heading} title="Saving pages" />
       {discardSheet}
     </Screen>

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { DiscardSheet } from '@/components/job/DiscardSheet';
 import { RedactionEditor } from '@/components/redact/RedactionEditor';
 import { RedactionOutcome, type RedactionReport } from '@/components/redact/RedactionOutcome';
+import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { useUnsavedWorkGuard } from '@/hooks/useUnsavedWorkGuard';
 import { createRedactionStore } from '@/stores/redaction';
 

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import { DiscardSheet } from '@/components/job/DiscardSheet';
 import { JobSheet } from '@/components/job/JobSheet';
 import { ToolResult } from '@/components/job/ToolResult';
 import { PageSurface } from '@/components/page-surface/PageSurface';
 import { TOOLS } from '@/components/tools/toolRegistry';
 import { Button } from '@/components/ui/Button';
+import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { ToolFrame } from '@/components/ui/ToolFrame';
 import { WatermarkControls } from '@/components/watermark/WatermarkControls';
 import { WatermarkOverlay } from '@/components/watermark/WatermarkOverlay';

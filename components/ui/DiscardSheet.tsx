@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import type { UnsavedWorkGuard } from '@/hooks/useUnsavedWorkGuard';
+import type { DiscardConfirmation } from '@/hooks/useDiscardConfirmation';
+
+import { ConfirmSheet } from './ConfirmSheet';
 
 interface DiscardSheetProps {
-  guard: UnsavedWorkGuard;
+  guard: DiscardConfirmation;
   title?: string;
   message: string;
-  /** Runs before the screen closes. */
+  cancelLabel?: string;
+  /** Runs before `guard.discard`. */
   onDiscard?(): void;
 }
 
@@ -15,6 +17,7 @@ export function DiscardSheet({
   guard,
   title = 'Discard your changes?',
   message,
+  cancelLabel = 'Keep editing',
   onDiscard,
 }: DiscardSheetProps): ReactNode {
   return (
@@ -24,7 +27,7 @@ export function DiscardSheet({
       title={title}
       message={message}
       confirmLabel="Discard"
-      cancelLabel="Keep editing"
+      cancelLabel={cancelLabel}
       onClose={guard.keepEditing}
       onConfirm={() => {
         onDiscard?.();
