@@ -168,6 +168,17 @@ describe('the Viewer', () => {
 
     expect(screen.getByTestId('toolbar-rail')).toContainElement(await findButton('Tools'));
   });
+
+  test('each tool takes a whole row at a large font scale on a small phone', async () => {
+    const initialWindow = Dimensions.get('window');
+    registerCleanup(() => Dimensions.set({ window: initialWindow }));
+    Dimensions.set({ window: { ...initialWindow, width: 360, height: 640, fontScale: 1.3 } });
+    await openViewer();
+
+    await pressButton('Tools');
+
+    expect(await findButton('Watermark')).toHaveStyle({ width: '100%' });
+  });
 });
 
 describe('annotations', () => {
