@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getScanDirectory } from '@/lib/features/scan/scanPage';
+import { useCreatedScanStore } from '@/stores/createdScan';
 import { getScanStore } from '@/stores/scanSession';
 import { readPageTexts } from '@/tests/support/inspectPdf';
 import { listFiles } from '@/tests/support/listFiles';
@@ -86,6 +87,19 @@ describe('Scan Review', () => {
 
     await screen.findByText('Not enough storage');
     expect(getPageWidths()).toEqual([10, 20, 30]);
+  });
+
+  test('a large scan whose pages OCR skipped can be made smaller', async () => {
+    await resumeScan();
+    await pressButton('Create PDF');
+    await screen.findByText('Skipped pages');
+    const { createdScan } = useCreatedScanStore.getState();
+    const document = { ...createdScan.document, sizeBytes: 5_000_000 };
+    act(() => useCreatedScanStore.setState({ createdScan: { ...createdScan, document } }));
+
+    await pressButton('Make smaller');
+
+    expect(screen).toHavePathname(`/document/${document.id}/compress`);
   });
 
   test('the route returns to the Library when there is no scan', async () => {

@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+
 import { getButton } from '@/tests/support/browser/controls';
 import { expect, test } from './fixtures';
 
@@ -46,6 +48,18 @@ test('Scan without text recognition', async ({ app, page, capture }) => {
   await getButton(page, 'Create PDF').tap();
   await expect(page.getByText("This PDF isn't searchable")).toBeVisible();
   await capture('scan-ocr-unavailable');
+});
+
+test('A large scan with a skipped page', async ({ app, page, capture }) => {
+  const noise = { type: 'gaussian', mean: 128, sigma: 70 } as const;
+  const create = { width: 900, height: 3400, channels: 3, background: 'white', noise } as const;
+  const photo = await sharp({ create }).jpeg({ quality: 85 }).toBuffer();
+  await app.open();
+  await app.setScanner([photo, photo]);
+  await getButton(page, 'Scan').tap();
+  await getButton(page, 'Create PDF').tap();
+  await expect(getButton(page, 'Make smaller')).toBeVisible({ timeout: 60_000 });
+  await capture('scan-skipped-pages-large');
 });
 
 test('Cancel while scanned pages are prepared', async ({ app, page, capture }) => {
