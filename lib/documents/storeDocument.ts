@@ -76,18 +76,16 @@ async function commitDocument(
   record: DocumentRecord,
   moves: FileMove[],
 ): Promise<void> {
+  const destinationPaths = moves.map((move) => move.destinationPath);
   try {
+    await context.repo.orphanFiles.addOrphanFiles(destinationPaths);
     for (const { sourcePath, destinationPath } of moves) {
-      await context.repo.orphanFiles.addOrphanFile(destinationPath);
       await context.services.fileStore.moveFile(sourcePath, destinationPath);
     }
     await context.yieldControl();
     await context.repo.documents.insertDocument(record);
   } catch (error) {
-    await deleteOrphanFiles(
-      context,
-      moves.map((move) => move.destinationPath),
-    );
+    await deleteOrphanFiles(context, destinationPaths);
     throw error;
   }
 }

@@ -1,6 +1,5 @@
 import type { Database } from './database';
 import type { LibraryPaths } from './libraryPaths';
-import { saveRow } from './saveRow';
 
 /**
  * Records the library files that no document owns. A file is recorded before it moves in, and when
@@ -18,8 +17,10 @@ export class OrphanFileRepo {
     return rows.map((row) => this.paths.getAbsolutePath(row.file_path));
   }
 
-  addOrphanFile(path: string): Promise<void> {
-    return saveRow(this.database, 'orphan_files', { file_path: this.paths.getRelativePath(path) });
+  addOrphanFiles(paths: string[]): Promise<void> {
+    return this.database.run('INSERT OR IGNORE INTO orphan_files SELECT value FROM json_each(?)', [
+      JSON.stringify(paths.map((path) => this.paths.getRelativePath(path))),
+    ]);
   }
 
   removeOrphanFile(path: string): Promise<void> {
