@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { deleteAsync } from 'expo-file-system/legacy';
 
 import { MAX_FILE_SIZE_BYTES } from '@/lib/model/limits';
 import type { FileReader, FileStore, FileWriter } from '@/lib/services/fileStore';
@@ -71,6 +72,8 @@ export function createFileStore(): FileStore {
     listDirectory,
     createDirectory,
     deletePath,
+    // `File` and `Directory` only delete synchronously.
+    deletePathAsync: (path) => deleteAsync(convertPathToUri(path), { idempotent: true }),
     readFile: (path) => getFile(path).bytes().catch(throwNativeError),
     writeFile,
     copyFile: (sourcePath, destinationPath) =>

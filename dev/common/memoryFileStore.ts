@@ -64,6 +64,12 @@ export function createMemoryFileStore({
     setEntry(path, null);
   }
 
+  function deletePath(rootPath: string): void {
+    for (const path of entryByPath.keys()) {
+      if (path === rootPath || path.startsWith(`${rootPath}/`)) setEntry(path, undefined);
+    }
+  }
+
   return {
     libraryDirectory: LIBRARY_DIRECTORY,
     cacheDirectory: CACHE_DIRECTORY,
@@ -75,11 +81,8 @@ export function createMemoryFileStore({
         .filter((path) => getParentPath(path) === directory)
         .map((path) => path.slice(directory.length + 1)),
     createDirectory,
-    deletePath(rootPath) {
-      for (const path of entryByPath.keys()) {
-        if (path === rootPath || path.startsWith(`${rootPath}/`)) setEntry(path, undefined);
-      }
-    },
+    deletePath,
+    deletePathAsync: async (path) => deletePath(path),
     readFile: async (path) => getBytes(path).slice(),
     writeFile: (path, bytes) => setBytes(path, new Uint8Array(bytes)),
     copyFile: async (sourcePath, destinationPath) =>

@@ -1,4 +1,5 @@
-import { copyFileSync, existsSync, mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
+import { copyFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 
 import { assertShareCount } from '@/dev/common/assertShareCount';
@@ -43,11 +44,13 @@ export function createDirectoryExportTarget(outputDirectory: string): DirectoryE
       throw new AppError('ExportFailed', `Cannot ${destination} ${sourcePaths.join(', ')}`);
     }
     const directory = createUnusedDirectory(outputDirectory, directoryName);
-    const paths = sourcePaths.map((sourcePath) => {
-      const path = join(directory, basename(sourcePath));
-      copyFileSync(sourcePath, path);
-      return path;
-    });
+    const paths = await Promise.all(
+      sourcePaths.map(async (sourcePath) => {
+        const path = join(directory, basename(sourcePath));
+        await copyFile(sourcePath, path);
+        return path;
+      }),
+    );
     records.push({ destination, paths });
     return 'saved';
   }

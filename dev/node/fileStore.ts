@@ -53,6 +53,7 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
       fs.mkdirSync(path, { recursive: true });
     },
     deletePath: (path) => fs.rmSync(path, { recursive: true, force: true }),
+    deletePathAsync: (path) => fs.promises.rm(path, { recursive: true, force: true }),
     async readFile(path) {
       // The phone has no Buffer, whose slice and toString differ from those of Uint8Array.
       const { buffer, byteOffset, length } = await fs.promises.readFile(path);

@@ -47,7 +47,7 @@ export async function closeDocument(
     // The engine runs calls in order, so no render can write to the directory after this.
     await services.pdfEngine.closeDocument(source.handle);
   } finally {
-    services.fileStore.deletePath(source.renderDirectory);
+    await services.fileStore.deletePathAsync(source.renderDirectory);
   }
 }
 

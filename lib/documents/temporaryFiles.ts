@@ -30,7 +30,7 @@ export async function withTemporaryDirectory<Result>(
   try {
     return await callback(directory);
   } finally {
-    services.fileStore.deletePath(directory);
+    await services.fileStore.deletePathAsync(directory);
   }
 }
 
@@ -39,12 +39,12 @@ export function createDocumentCacheDirectory(services: Services, documentId: str
   return createUniqueDirectory(services, getCachePath(services, documentId));
 }
 
-export function deleteDocumentCache(services: Services, documentId: string): void {
-  services.fileStore.deletePath(getCachePath(services, documentId));
+export function deleteDocumentCache(services: Services, documentId: string): Promise<void> {
+  return services.fileStore.deletePathAsync(getCachePath(services, documentId));
 }
 
-export function deleteTemporaryFiles({ fileStore }: Services): void {
+export async function deleteTemporaryFiles({ fileStore }: Services): Promise<void> {
   for (const name of [APP_DIRECTORY_NAME, ...THIRD_PARTY_DIRECTORY_NAMES]) {
-    fileStore.deletePath(`${fileStore.cacheDirectory}/${name}`);
+    await fileStore.deletePathAsync(`${fileStore.cacheDirectory}/${name}`);
   }
 }

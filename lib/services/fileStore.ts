@@ -35,6 +35,8 @@ export interface FileStore {
   createDirectory(path: string): void;
   /** Deletes a file or a directory tree, and accepts a missing path. */
   deletePath(path: string): void;
+  /** `deletePath` off the JavaScript thread. A large file or many files take tens of milliseconds. */
+  deletePathAsync(path: string): Promise<void>;
   readFile(path: string): Promise<Uint8Array>;
   /** Creates or replaces the file. Its directory must exist. */
   writeFile(path: string, bytes: Uint8Array): void;

@@ -58,16 +58,18 @@ describe.each([
     expect(fileStore.listDirectory(`${directory}/missing`)).toEqual([]);
   });
 
-  test('deletes a directory tree, but not a sibling with the same name prefix', () => {
-    fileStore.writeFile(`${directory}.pdf`, BYTES);
+  describe.each(['deletePath', 'deletePathAsync'])('%s', (methodName) => {
+    test('deletes a directory tree, but not a sibling with the same name prefix', async () => {
+      fileStore.writeFile(`${directory}.pdf`, BYTES);
 
-    fileStore.deletePath(directory);
+      await fileStore[methodName](directory);
 
-    expect([path, `${directory}.pdf`].map(fileStore.hasFile)).toEqual([false, true]);
-  });
+      expect([path, `${directory}.pdf`].map(fileStore.hasFile)).toEqual([false, true]);
+    });
 
-  test('accepts the deletion of a missing path', () => {
-    expect(() => fileStore.deletePath(otherPath)).not.toThrow();
+    test('accepts a missing path', async () => {
+      expect(await fileStore[methodName](otherPath)).toBeUndefined();
+    });
   });
 
   test.each([

@@ -52,7 +52,7 @@ function isStep(fault: Fault, methodName: string) {
   if (fault === 'cancel') return CANCELLABLE_METHODS.includes(methodName);
   // A disk that fills up, or a process that dies, between two writes leaves the same files.
   if (WRITING_METHODS.includes(methodName)) return true;
-  if (fault === 'killed process') return methodName === 'deletePath';
+  if (fault === 'killed process') return methodName.startsWith('deletePath');
   return fault === 'failure' && READING_METHODS.includes(methodName);
 }
 

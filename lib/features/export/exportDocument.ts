@@ -98,6 +98,6 @@ export async function exportDocument(
     return 'shared';
   } finally {
     // The recipient may read shared files after the share sheet has closed.
-    if (!isShared) services.fileStore.deletePath(directory);
+    if (!isShared) await services.fileStore.deletePathAsync(directory);
   }
 }

@@ -14,6 +14,6 @@ export async function deleteDocuments(
       library,
       thumbnailPath === null ? [filePath] : [filePath, thumbnailPath],
     );
-    deleteDocumentCache(library.services, id);
+    await deleteDocumentCache(library.services, id);
   }
 }
