@@ -2,7 +2,9 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import { AppError } from '@/lib/model/errors';
 import type { PixelSize } from '@/lib/model/geometry';
+import type { JobControl } from '@/lib/model/job';
 import type { Graphics } from '@/lib/services/graphics';
+import type { ImageEncoding } from '@/lib/services/imageCodec';
 
 import { readAlphaChannel } from './alphaChannel';
 import { type ColorMatrix, drawWithColorMatrix, IDENTITY_COLOR_MATRIX } from './colorMatrix';
@@ -15,7 +17,7 @@ export interface MaskedImage extends PixelSize {
   alphaPng: Uint8Array;
 }
 
-const COLOR_JPEG_QUALITY = 92;
+const COLOR_ENCODING: ImageEncoding = { format: 'jpg', quality: 92 };
 
 /** Makes every pixel with an alpha of at least 1/8 opaque, so the matte does not tint it. */
 const AMPLIFY_ALPHA_MATRIX: ColorMatrix = {
@@ -50,14 +52,23 @@ export async function encodeMaskedImage(
   graphics: Graphics,
   image: SkImage,
   matteColor: string,
+  control?: JobControl,
 ): Promise<MaskedImage> {
+  /** Skia's calls are synchronous, so a job yields between them. */
+  async function encodePlane(
+    createPlane: () => SkImage,
+    encoding: ImageEncoding,
+  ): Promise<Uint8Array> {
+    await control?.yieldControl();
+    return withRaster(createPlane(), async (plane) => {
+      await control?.yieldControl();
+      return encodeRaster(graphics, plane, encoding);
+    });
+  }
+
   return {
     ...getRasterSize(image),
-    colorJpeg: await withRaster(drawColorPlane(graphics, image, matteColor), (plane) =>
-      encodeRaster(graphics, plane, { format: 'jpg', quality: COLOR_JPEG_QUALITY }),
-    ),
-    alphaPng: await withRaster(createAlphaPlane(graphics, image), (plane) =>
-      encodeRaster(graphics, plane, { format: 'png' }),
-    ),
+    colorJpeg: await encodePlane(() => drawColorPlane(graphics, image, matteColor), COLOR_ENCODING),
+    alphaPng: await encodePlane(() => createAlphaPlane(graphics, image), { format: 'png' }),
   };
 }

@@ -1,6 +1,7 @@
 import type { SkImage, SkParagraph } from '@shopify/react-native-skia';
 
 import type { PixelRect } from '@/lib/model/geometry';
+import type { JobControl } from '@/lib/model/job';
 import { limitPixelCount, POINTS_PER_INCH, scalePixelSize } from '@/lib/model/pixelSize';
 import type { BundledFontFamily, Graphics } from '@/lib/services/graphics';
 
@@ -131,9 +132,10 @@ export async function createTextImage(
   graphics: Graphics,
   measuredText: MeasuredText,
   widthPt: number,
+  control?: JobControl,
 ): Promise<MaskedImage> {
   const widthPx = Math.ceil((widthPt / POINTS_PER_INCH) * OUTPUT_DPI);
   const scale = Math.max(1, widthPx / measuredText.inkRect.widthPx);
   const image = await drawText(graphics, measuredText, scale, MAX_OUTPUT_PIXEL_COUNT);
-  return withRaster(image, () => encodeMaskedImage(graphics, image, measuredText.color));
+  return withRaster(image, () => encodeMaskedImage(graphics, image, measuredText.color, control));
 }

@@ -26,7 +26,12 @@ async function renderTypedMark(
     );
     maxWidthPt = Math.max(maxWidthPt, widthPt);
   }
-  const image = await createTextImage(context.services.graphics, mark.measuredText, maxWidthPt);
+  const image = await createTextImage(
+    context.services.graphics,
+    mark.measuredText,
+    maxWidthPt,
+    context,
+  );
   return { kind: 'image', image, preview: mark.preview };
 }
 

@@ -25,7 +25,7 @@ export async function watermarkDocument(
       context,
       (pageSize) => layOutWatermark(pageSize, measuredText.inkRect, spec).widthPt,
     );
-    const image = await createTextImage(graphics, measuredText, widthPt);
+    const image = await createTextImage(graphics, measuredText, widthPt, context);
     await drawWatermark(pdf, context, image, spec);
   });
 }
