@@ -5,7 +5,7 @@ import { hasEnoughPixels, type ImageQuality, rateImageQuality } from './imageQua
 import { measureTiles } from './measureTiles';
 import { reducePageRaster } from './pageRaster';
 
-/** Applies the quality gate to an upright JPEG or PNG file. */
+/** Applies the quality gate to an upright JPEG file. */
 export async function checkImageQuality(
   services: Services,
   imagePath: string,

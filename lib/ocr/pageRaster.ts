@@ -12,17 +12,23 @@ export const TILE_SIDE_PX = 32;
 /** At 960, word recall on 7 pt print falls to 92%. */
 const REDUCED_LONG_SIDE_PX = 1280;
 
-/** Draws `image` on white, through the transform that `applyTransform` sets on the canvas. */
+/** Draws the opaque `image` on white, through the transform that `applyTransform` sets on the canvas. */
 export function resampleRaster(
   graphics: Graphics,
   image: SkImage,
   size: PixelSize,
   applyTransform: (canvas: SkCanvas) => void,
 ): SkImage {
+  const { Skia, BlendMode, FilterMode, MipmapMode } = graphics;
   return drawRaster(graphics, size, (canvas) => {
-    canvas.clear(graphics.Skia.Color('white'));
+    const paint = Skia.Paint();
+    paint.setAntiAlias(false);
+    // Skia cannot tell that the image is opaque, and would blend every pixel.
+    paint.setBlendMode(BlendMode.Src);
+    canvas.clear(Skia.Color('white'));
     applyTransform(canvas);
-    canvas.drawImageOptions(image, 0, 0, graphics.FilterMode.Linear, graphics.MipmapMode.Nearest);
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest, paint);
+    paint.dispose();
   });
 }
 
@@ -51,7 +57,8 @@ export function readModelInputs(
     width: widthPx,
     height: heightPx,
     colorType: ColorType.RGBA_8888,
-    alphaType: AlphaType.Unpremul,
+    // The same bytes as Unpremul for opaque pixels, without a conversion on the phone.
+    alphaType: AlphaType.Premul,
   });
   if (!(data instanceof Uint8Array)) {
     throw new AppError('OutOfMemory', `Cannot read ${widthPx} x ${heightPx} pixels`);
