@@ -22,8 +22,9 @@ function encodeImage(image: Sharp, encoding: ImageEncoding): Promise<Uint8Array>
     : image.flatten({ background: 'black' }).jpeg({ quality: encoding.quality }).toBuffer();
 }
 
+/** For a rendered page, which is opaque. As on the phone, the file has no alpha channel. */
 export function encodePixels(pixels: RgbaPixels, encoding: ImageEncoding): Promise<Uint8Array> {
-  return encodeImage(wrapPixels(pixels), encoding);
+  return encodeImage(wrapPixels(pixels).removeAlpha(), encoding);
 }
 
 /** Applies the EXIF orientation. */
