@@ -3,6 +3,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import { DeviceEventEmitter, Modal } from 'react-native';
 
 import { createAppProviders } from '@/context/createAppProviders';
+import type { Document } from '@/lib/model/document';
 
 import { registerCleanup } from './cleanup';
 import type { TestContext } from './testLibrary';
@@ -30,6 +31,10 @@ export async function renderApp({ services }: TestContext, route = '/') {
       await mountRoot(wrapper, '/');
     },
   };
+}
+
+export function renderTool(context: TestContext, document: Document, toolId: string) {
+  return renderApp(context, `/document/${document.id}/${toolId}`);
 }
 
 /** Follows Android: the top modal takes the event, and otherwise the `BackHandler` listeners do. */

@@ -50,3 +50,8 @@ export async function importTextPdf(context: TestContext, options?: TextPdfOptio
 export async function openTextPdf(context: TestContext, options?: TextPdfOptions) {
   return openFixture(context, await createTextPdf(options), options);
 }
+
+/** Returns the titles in the library, newest first. */
+export async function listTitles({ repo }: TestContext) {
+  return (await repo.documents.listDocuments()).map(({ title }) => title);
+}
