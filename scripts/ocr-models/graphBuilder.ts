@@ -4,6 +4,9 @@ export const { FLOAT, INT32, INT64, UINT8 } = onnx.TensorProto.DataType;
 
 const IR_VERSION = 8;
 const OPSET_VERSION = 17;
+/** ONNX Runtime's own operators. Its Android, Node and web builds all have them. */
+const RUNTIME_DOMAIN = 'com.microsoft';
+const RUNTIME_OP_TYPES = ['DynamicQuantizeLSTM'];
 
 type AttributeValue = number | number[] | string | { float: number };
 export type Attributes = Record<string, AttributeValue>;
@@ -35,6 +38,10 @@ export class GraphBuilder {
     return this.addInitializer(FLOAT, dims, Float32Array.from(values).buffer);
   }
 
+  addBytes(values: number[], dims: number[]): string {
+    return this.addInitializer(UINT8, dims, Uint8Array.from(values).buffer);
+  }
+
   addScalar(value: number): string {
     return this.addFloats([value], []);
   }
@@ -48,6 +55,7 @@ export class GraphBuilder {
     const name = `${opType}_${this.nodes.length}`;
     this.nodes.push({
       opType,
+      domain: RUNTIME_OP_TYPES.includes(opType) ? RUNTIME_DOMAIN : undefined,
       input: inputs,
       output: [...Array<string>(outputIndex).fill(''), name],
       attribute: Object.entries(attributes).map(([key, value]) => createAttribute(key, value)),
@@ -76,9 +84,13 @@ export class GraphBuilder {
   }
 
   encodeModel(name: string): Uint8Array {
+    const opsetImport = [{ domain: '', version: OPSET_VERSION }];
+    if (this.nodes.some((node) => node.domain === RUNTIME_DOMAIN)) {
+      opsetImport.push({ domain: RUNTIME_DOMAIN, version: 1 });
+    }
     return onnx.ModelProto.encode({
       irVersion: IR_VERSION,
-      opsetImport: [{ domain: '', version: OPSET_VERSION }],
+      opsetImport,
       graph: {
         name,
         node: this.nodes,

@@ -1,10 +1,14 @@
 import type { BinaryReader } from './binaryReader';
 
-/** One row per output. An LSTM's columns are its inputs, then its recurrent state. */
-export interface Matrix {
-  weights: number[][];
-  biases: number[];
+/** One output of a matrix. An LSTM's weights are for its inputs, then for its recurrent state. */
+interface MatrixRow {
+  /** From -127 to 127, in units of `scale`. */
+  weights: number[];
+  scale: number;
+  bias: number;
 }
+
+export type Matrix = MatrixRow[];
 
 export interface LstmGates {
   cell: Matrix;
@@ -30,16 +34,12 @@ function readMatrix(reader: BinaryReader): Matrix {
   const columnCount = reader.readInt32();
   reader.skipBytes(1); // Fill value.
   const values = new Int8Array(reader.readBytes(rowCount * columnCount));
-  const rows = reader
+  return reader
     .readList(() => reader.readFloat64())
     .map((scale, rowIndex) => {
       const row = values.subarray(rowIndex * columnCount, (rowIndex + 1) * columnCount);
-      return Array.from(row, (value) => value * scale);
+      return { weights: Array.from(row.subarray(0, -1)), scale, bias: (row.at(-1) ?? 0) * scale };
     });
-  return {
-    weights: rows.map((row) => row.slice(0, -1)),
-    biases: rows.flatMap((row) => row.slice(-1)),
-  };
 }
 
 export function readTesseractLayer(reader: BinaryReader): Layer {
