@@ -69,13 +69,16 @@ export function findSplitMatches(
 ): SplitMatch[] {
   const compactedTerm = compactText(term);
   const lineEnds = listLastLineEnds(firstText);
+  // Most page breaks have no candidate, so the second text is read on demand.
+  let lineStarts: LineEdge[] | undefined;
   const matches: SplitMatch[] = [];
   for (let splitIndex = 1; splitIndex < compactedTerm.length; splitIndex++) {
     const prefix = compactedTerm.slice(0, splitIndex);
     const suffix = compactedTerm.slice(splitIndex);
     for (const lineEnd of lineEnds) {
       if (!lineEnd.compactedText.endsWith(prefix)) continue;
-      for (const lineStart of listFirstLineStarts(secondText)) {
+      lineStarts ??= listFirstLineStarts(secondText);
+      for (const lineStart of lineStarts) {
         if (!lineStart.compactedText.startsWith(suffix)) continue;
         matches.push({
           firstRange: getRangeBefore(firstText, lineEnd.index, prefix.length),
