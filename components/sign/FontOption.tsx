@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { InlineImageView } from '@/components/ui/InlineImageView';
@@ -20,7 +20,7 @@ interface FontOptionProps {
 
 export function FontOption({ styledText, isSelected, onSelect }: FontOptionProps): ReactElement {
   const { colors } = useTheme();
-  const preview = useTextPreview(styledText).value?.preview;
+  const { value, isCurrent } = useTextPreview(styledText);
 
   return (
     <Touchable
@@ -37,7 +37,10 @@ export function FontOption({ styledText, isSelected, onSelect }: FontOptionProps
           name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
           color={isSelected ? colors.primary : ON_PAPER_HINT_COLOR}
         />
-        <View style={styles.preview}>{preview && <InlineImageView image={preview} />}</View>
+        <View style={styles.preview}>
+          {value && <InlineImageView image={value.preview} />}
+          {!value && !isCurrent && <ActivityIndicator aria-hidden color={ON_PAPER_HINT_COLOR} />}
+        </View>
       </PaperCard>
     </Touchable>
   );
@@ -45,5 +48,5 @@ export function FontOption({ styledText, isSelected, onSelect }: FontOptionProps
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
-  preview: { flex: 1, height: 44 },
+  preview: { flex: 1, height: 44, justifyContent: 'center' },
 });
