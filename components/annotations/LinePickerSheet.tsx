@@ -28,7 +28,7 @@ interface LinePickerSheetProps {
 export function LinePickerSheet(props: LinePickerSheetProps): ReactNode {
   const { type, pageIndex, onPick, onClose } = props;
   const { colors } = useTheme();
-  const { data, error, isPending } = useQuery(usePageTextQuery()(pageIndex));
+  const { data, error, isPending, refetch } = useQuery(usePageTextQuery()(pageIndex));
 
   return (
     <Sheet
@@ -39,7 +39,7 @@ export function LinePickerSheet(props: LinePickerSheetProps): ReactNode {
       isScrollable={false}
     >
       {isPending && <LoadingView label="Reading the page" />}
-      {error && <ErrorView error={error} />}
+      {error && <ErrorView error={error} onRetry={refetch} />}
       {data && (
         <FlatList
           data={data.lines}

@@ -1,7 +1,6 @@
 import { type ReactNode, use } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { ErrorView } from '@/components/ui/ErrorView';
 import { LoadingView } from '@/components/ui/LoadingView';
 import { StateView } from '@/components/ui/StateView';
 import { ToolFrame } from '@/components/ui/ToolFrame';
@@ -9,6 +8,7 @@ import { useDocumentNavigation } from '@/hooks/useDocumentNavigation';
 
 import { CertificateSignatureGate } from './CertificateSignatureGate';
 import { OpeningStateContext } from './DocumentSessionProvider';
+import { OpeningFailure } from './OpeningFailure';
 import { UnlockScreen } from './UnlockScreen';
 
 interface DocumentGateProps {
@@ -22,11 +22,12 @@ export function DocumentGate({ routeName, children }: DocumentGateProps): ReactN
   const { returnToLibrary } = useDocumentNavigation();
 
   if (state.status !== 'ready') {
-    const libraryButton = <Button label="Back to library" onPress={returnToLibrary} />;
     return (
       <ToolFrame title={state.document?.title ?? 'Document'}>
         {state.status === 'loading' && <LoadingView label="Opening" />}
-        {state.status === 'failed' && <ErrorView error={state.error}>{libraryButton}</ErrorView>}
+        {state.status === 'failed' && (
+          <OpeningFailure error={state.error} document={state.document} onRetry={state.retry} />
+        )}
         {state.status === 'deleted' && (
           <StateView
             icon="file-remove-outline"
@@ -34,7 +35,7 @@ export function DocumentGate({ routeName, children }: DocumentGateProps): ReactN
             title="This document was deleted"
             message="Any copies made from it are still in your library."
           >
-            {libraryButton}
+            <Button label="Back to library" onPress={returnToLibrary} />
           </StateView>
         )}
       </ToolFrame>

@@ -15,11 +15,15 @@ import { takeImportPassword } from '@/stores/importPassword';
 
 export type OpeningState =
   | { status: 'loading' | 'deleted'; document?: never }
-  | { status: 'failed'; document?: Document; error: unknown }
+  | { status: 'failed'; document?: Document; error: unknown; retry(): void }
   /** `source` is null while the document is locked. */
   | { status: 'ready'; document: Document; source: OpenDocument | null };
 
-async function loadDocument(library: LibraryContext, documentId: string): Promise<OpeningState> {
+async function loadDocument(
+  library: LibraryContext,
+  documentId: string,
+  retry: () => void,
+): Promise<OpeningState> {
   let document: Document | undefined;
   try {
     document = (await library.repo.documents.findDocument(documentId)) ?? undefined;
@@ -30,7 +34,7 @@ async function loadDocument(library: LibraryContext, documentId: string): Promis
     const source = isLocked ? null : await openDocument(library, document, password);
     return { status: 'ready', document, source };
   } catch (error) {
-    return { status: 'failed', document, error };
+    return { status: 'failed', document, error, retry };
   }
 }
 
@@ -61,7 +65,14 @@ export function useDocumentOpening(documentId: string): {
   );
 
   useEffect(() => {
-    void loadDocument(library, documentId).then(adoptState);
+    function startLoading(): void {
+      void loadDocument(library, documentId, retry).then(adoptState);
+    }
+    function retry(): void {
+      setState({ status: 'loading' });
+      startLoading();
+    }
+    startLoading();
   }, [library, documentId, adoptState]);
 
   useEffect(() => {

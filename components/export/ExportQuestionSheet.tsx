@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconTile } from '@/components/ui/IconTile';
-import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
+import { MessageSheet } from '@/components/ui/MessageSheet';
 import { CertificateSignatureError } from '@/lib/features/export/certificateSignatureError';
 import { countFiles, type ExportRequest } from '@/lib/features/export/exportRequest';
 import { formatCount } from '@/lib/text/format';
@@ -53,11 +51,11 @@ export function ExportQuestionSheet({
   };
   if (remainingCount === 0) {
     return (
-      <Sheet {...sheetProps} footer={<Button label="Go back" onPress={onClose} />}>
-        <Text color="textSecondary">
-          {`${describeDamagedPages(pageIndexes)} Choose other pages, or get the file again from its source.`}
-        </Text>
-      </Sheet>
+      <MessageSheet
+        {...sheetProps}
+        message={`${describeDamagedPages(pageIndexes)} Choose other pages, or get the file again from its source.`}
+        closeLabel="Go back"
+      />
     );
   }
   return (

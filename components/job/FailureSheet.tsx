@@ -2,12 +2,24 @@ import type { ReactNode } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconTile } from '@/components/ui/IconTile';
+import { MessageSheet } from '@/components/ui/MessageSheet';
 import { describeError } from '@/lib/model/describeError';
+import { hasErrorCode, type ErrorCode } from '@/lib/model/errors';
+
+/** The same task fails with these again, whatever the user does meanwhile. */
+const PERMANENT_ERROR_CODES: ErrorCode[] = [
+  'FileTooLarge',
+  'TooComplex',
+  'FileMissing',
+  'DecryptionFailed',
+  'UnsupportedPassword',
+];
 
 interface FailureSheetProps {
   error: unknown;
   /** Names the file that the error is about. */
   subtitle?: string;
+  /** Names an `onRetry` that does something else, which a permanent error offers too. */
   retryLabel?: string;
   onRetry(): void;
   onClose(): void;
@@ -16,22 +28,28 @@ interface FailureSheetProps {
 export function FailureSheet({
   error,
   subtitle,
-  retryLabel = 'Try again',
+  retryLabel,
   onRetry,
   onClose,
 }: FailureSheetProps): ReactNode {
   const { message, nextStep } = describeError(error);
+  const sheetProps = {
+    isVisible: true,
+    title: message,
+    subtitle,
+    leading: <IconTile icon="alert-circle-outline" tone="red" />,
+    onClose,
+  };
+  if (!retryLabel && PERMANENT_ERROR_CODES.some((code) => hasErrorCode(error, code))) {
+    return <MessageSheet {...sheetProps} message={nextStep} closeLabel="Close" />;
+  }
   return (
     <ConfirmSheet
-      isVisible
-      title={message}
-      subtitle={subtitle}
+      {...sheetProps}
       message={nextStep}
-      leading={<IconTile icon="alert-circle-outline" tone="red" />}
       cancelLabel="Close"
-      confirmLabel={retryLabel}
+      confirmLabel={retryLabel ?? 'Try again'}
       onConfirm={onRetry}
-      onClose={onClose}
     />
   );
 }

@@ -70,6 +70,17 @@ describe('a job', () => {
     expect(await listTitles(context)).toEqual(['Lease (protected)']);
   });
 
+  test('offers no retry after a failure that would recur', async () => {
+    await renderTool(context, lease, 'watermark');
+    await screen.findByRole('button', { name: 'Create copy' });
+    context.services.fileStore.deletePath(lease.filePath);
+
+    await pressButton('Create copy');
+
+    await screen.findByText("This document's file is missing");
+    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+  });
+
   test('announces its progress to TalkBack', async () => {
     const finishJob = await startPausedJob();
 

@@ -74,6 +74,30 @@ describe('the document session', () => {
     expect(await screen.findByText("This document's file is missing")).toBeOnTheScreen();
   });
 
+  test('a document whose file is missing can be deleted from its error', async () => {
+    const document = await importTextPdf(context);
+    context.services.fileStore.deletePath(document.filePath);
+    await renderApp(context, `/document/${document.id}`);
+
+    await pressButton('Delete from library');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('No documents yet')).toBeOnTheScreen();
+  });
+
+  test('a document that failed to open for lack of memory opens on Try again', async () => {
+    const document = await importTextPdf(context);
+    const open = jest.spyOn(context.services.pdfEngine, 'open');
+    open.mockRejectedValue(new AppError('OutOfMemory', 'The allocation failed'));
+    await renderApp(context, `/document/${document.id}`);
+    await screen.findByText('Not enough memory');
+    open.mockRestore();
+
+    await pressButton('Try again');
+
+    expect(await screen.findByTestId('page-image-1')).toBeOnTheScreen();
+  });
+
   test('the route of a deleted document leads back to the library', async () => {
     await renderApp(context, '/document/deleted');
 
