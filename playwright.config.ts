@@ -3,7 +3,13 @@ import { delimiter, join } from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+/** In order of preference. The headless shell does not build a browser window for each test. */
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 const EXPORT_PORT = process.env.PORT ?? '8090';
 /** Set it to test a running `npm run dev`. By default the tests build and serve a static export. */
 const previewUrl = process.env.PREVIEW_URL;
