@@ -1,6 +1,7 @@
 import { PDFContext, PDFDict, PDFName, type PDFObject, type PDFRef } from 'pdf-lib';
 
 import type { DictLiteral } from './objects';
+import type { UnparsedSyntax } from './syntax/unparsedSyntax';
 
 const PAGE_TREE_TYPES: (PDFObject | undefined)[] = [PDFName.Page, PDFName.of('Pages')];
 
@@ -10,6 +11,8 @@ export interface PdfPage {
   readonly node: PDFDict;
   /** True for the blank page that stands for one which the page tree lists or counts, but lacks. */
   readonly isMissing?: boolean;
+  /** Returns the entries of `node` apart from Parent, as long as nothing has had them parsed. */
+  getUnparsedEntries?(): UnparsedSyntax | undefined;
 }
 
 export interface PdfFile {
@@ -19,6 +22,8 @@ export interface PdfFile {
   pages: PdfPage[];
   /** Like `context.lookup`, but an object that is not in memory yet is not kept there. */
   peekObject(ref: PDFRef): PDFObject | undefined;
+  /** Like `peekObject`, but a dictionary or an array from the file may be an `UnparsedSyntax`. */
+  peekUnparsedObject(ref: PDFRef): PDFObject | undefined;
   close(): void;
 }
 
@@ -29,6 +34,7 @@ export function createPdf(): PdfFile {
     catalog: context.obj({ Type: 'Catalog' }),
     pages: [],
     peekObject: (ref) => context.lookup(ref),
+    peekUnparsedObject: (ref) => context.lookup(ref),
     close: () => undefined,
   };
 }

@@ -1,16 +1,22 @@
 import { PDFNull, PDFRef, type PDFContext, type PDFObject } from 'pdf-lib';
 
+import type { PdfFile } from '@/lib/pdf/pdfFile';
+
 type Lookup = (key: PDFObject | undefined, ...types: unknown[]) => PDFObject | undefined;
 
+export interface LazyObjects extends Pick<PdfFile, 'peekObject' | 'peekUnparsedObject'> {
+  /** An object that is not in memory is still as the file has it. */
+  isInMemory(ref: PDFRef): boolean;
+}
+
+/** `unparsed` allows an `UnparsedSyntax` as the result. */
+type LoadObject = (ref: PDFRef, form: 'parsed' | 'unparsed') => PDFObject | undefined;
+
 /**
- * Makes `context` call `loadObject` the first time that a reference is looked up. Returns a lookup
- * that does not keep what it loads. PDFContext has a private constructor, so its public methods
- * are wrapped on the instance instead of in a subclass.
+ * Makes `context` call `loadObject` the first time that a reference is looked up. PDFContext has a
+ * private constructor, so its public methods are wrapped on the instance instead of in a subclass.
  */
-export function enableLazyLookup(
-  context: PDFContext,
-  loadObject: (ref: PDFRef) => PDFObject | undefined,
-): (ref: PDFRef) => PDFObject | undefined {
+export function enableLazyLookup(context: PDFContext, loadObject: LoadObject): LazyObjects {
   const lookupInMemory = context.lookup.bind(context) as Lookup;
   const lookupMaybeInMemory = context.lookupMaybe.bind(context) as Lookup;
 
@@ -18,7 +24,7 @@ export function enableLazyLookup(
     if (!(key instanceof PDFRef)) return key;
     const objectInMemory = lookupInMemory(key);
     if (objectInMemory) return objectInMemory;
-    const object = loadObject(key);
+    const object = loadObject(key, 'parsed');
     if (object) context.assign(key, object);
     return object;
   }
@@ -34,5 +40,9 @@ export function enableLazyLookup(
   }
 
   Object.assign(context, { lookup, lookupMaybe, delete: deleteObject });
-  return (ref) => lookupInMemory(ref) ?? loadObject(ref);
+  return {
+    isInMemory: (ref) => lookupInMemory(ref) !== undefined,
+    peekObject: (ref) => lookupInMemory(ref) ?? loadObject(ref, 'parsed'),
+    peekUnparsedObject: (ref) => lookupInMemory(ref) ?? loadObject(ref, 'unparsed'),
+  };
 }

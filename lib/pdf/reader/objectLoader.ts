@@ -7,7 +7,7 @@ import { getNumber } from '@/lib/pdf/objects';
 import { decodeStream } from '@/lib/pdf/streams/decodeStream';
 import { toBinaryString } from '@/lib/pdf/syntax/binaryString';
 import { Lexer } from '@/lib/pdf/syntax/lexer';
-import type { ObjectParser } from '@/lib/pdf/syntax/parseObject';
+import type { ObjectParser, ReadObject } from '@/lib/pdf/syntax/parseObject';
 
 import { readIndirectObject } from './parseAtOffset';
 import type { PdfSource } from './pdfSource';
@@ -36,15 +36,15 @@ export class ObjectLoader {
   ) {}
 
   /** Returns undefined for an object that the file does not define. */
-  loadObject(objectNumber: number): PDFObject | undefined {
+  loadObject(objectNumber: number, readObject = this.parser.parseObject): PDFObject | undefined {
     const location = this.locations.get(objectNumber);
     if (!location || location.type === 'free') return undefined;
     assertWithinLimit('nestingDepth', this.depth);
     this.depth += 1;
     try {
       return location.type === 'compressed'
-        ? this.loadCompressedObject(objectNumber, location.streamNumber)
-        : this.loadUncompressedObject(objectNumber, location.offset);
+        ? this.loadCompressedObject(objectNumber, location.streamNumber, readObject)
+        : this.loadUncompressedObject(objectNumber, location.offset, readObject);
     } finally {
       this.depth -= 1;
     }
@@ -64,21 +64,29 @@ export class ObjectLoader {
     }
   }
 
-  private loadUncompressedObject(objectNumber: number, offset: number): PDFObject {
-    const found = readIndirectObject(this.source, this.parser, offset);
+  private loadUncompressedObject(
+    objectNumber: number,
+    offset: number,
+    readObject: ReadObject,
+  ): PDFObject {
+    const found = readIndirectObject(this.source, readObject, offset);
     if (found.objectNumber !== objectNumber) {
       throw new SyntaxError(`Object ${objectNumber} is not at offset ${offset}`);
     }
     return found.object;
   }
 
-  private loadCompressedObject(objectNumber: number, streamNumber: number): PDFObject {
+  private loadCompressedObject(
+    objectNumber: number,
+    streamNumber: number,
+    readObject: ReadObject,
+  ): PDFObject {
     const stream = this.objectStreams.get(streamNumber) ?? this.loadObjectStream(streamNumber);
     const position = stream.positionByObjectNumber.get(objectNumber);
     if (position === undefined) {
       throw new SyntaxError(`Object ${objectNumber} is not in object stream ${streamNumber}`);
     }
-    return this.parser.parseObject(new Lexer(stream.text, position));
+    return readObject(new Lexer(stream.text, position));
   }
 
   private findObjectStream(streamNumber: number): PDFStream {

@@ -3,7 +3,7 @@ import { PDFDict, PDFName, PDFNumber, type PDFObject } from 'pdf-lib';
 import { FileStream } from '@/lib/pdf/fileStream';
 import { assertWithinLimit } from '@/lib/pdf/limits';
 import { Lexer } from '@/lib/pdf/syntax/lexer';
-import type { ObjectParser } from '@/lib/pdf/syntax/parseObject';
+import type { ReadObject } from '@/lib/pdf/syntax/parseObject';
 
 import type { PdfSource } from './pdfSource';
 
@@ -46,14 +46,14 @@ interface IndirectObject {
 /** Parses `12 0 obj ...` at `offset`. The data of a stream is located, but not read. */
 export function readIndirectObject(
   source: PdfSource,
-  parser: ObjectParser,
+  readObject: ReadObject,
   offset: number,
 ): IndirectObject {
   const { objectNumber, object, dataOffset } = parseAtOffset(source, offset, (lexer) => {
     const objectNumber = Number(lexer.readToken());
     lexer.readToken();
     if (lexer.readToken() !== 'obj') throw new SyntaxError(`No object starts at offset ${offset}`);
-    const object = parser.parseObject(lexer);
+    const object = readObject(lexer);
     const isStream = lexer.readToken() === 'stream';
     return { objectNumber, object, dataOffset: isStream ? offset + findDataStart(lexer) : null };
   });

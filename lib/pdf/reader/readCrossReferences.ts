@@ -126,7 +126,7 @@ class CrossReferenceReader {
   }
 
   private async readStreamSection(offset: number): Promise<PDFDict> {
-    const { object: stream } = readIndirectObject(this.source, this.parser, offset);
+    const { object: stream } = readIndirectObject(this.source, this.parser.parseObject, offset);
     if (!(stream instanceof PDFStream)) throw new SyntaxError(`No xref stream at offset ${offset}`);
     const [typeWidth = 0, valueWidth = 0, indexWidth = 0] = getNumbers(stream.dict, 'W');
     const bytes = await readStream(stream, this.control);

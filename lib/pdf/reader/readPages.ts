@@ -8,16 +8,24 @@ import { getDict, getNumber } from '@/lib/pdf/objects';
 import { US_LETTER_BOX } from '@/lib/pdf/pageGeometry';
 import type { PdfPage } from '@/lib/pdf/pdfFile';
 
+import type { LazyObjects } from './enableLazyLookup';
+import { readUnparsedPage } from './readUnparsedPage';
+
 const INHERITABLE_KEYS = [PDFName.Resources, PDFName.MediaBox, PDFName.CropBox, PDFName.Rotate];
 const KIDS = PDFName.of('Kids');
 const PAGES = PDFName.of('Pages');
 const PAGES_PER_YIELD = 32;
 
 /** Flattens the page tree, and copies each inherited attribute into the pages. */
-export async function readPages(catalog: PDFDict, control: JobControl): Promise<PdfPage[]> {
+export async function readPages(
+  catalog: PDFDict,
+  objects: LazyObjects,
+  control: JobControl,
+): Promise<PdfPage[]> {
   const { context } = catalog;
   const pages: PdfPage[] = [];
-  const visitedNodes = new Set<PDFDict>();
+  /** The references, or direct dictionaries, that the tree has listed so far. */
+  const visitedEntries = new Set<PDFObject | undefined>();
 
   function appendPage(page: PdfPage): void {
     if (pages.push(page) > MAX_PAGE_COUNT) {
@@ -33,20 +41,39 @@ export async function readPages(catalog: PDFDict, control: JobControl): Promise<
 
   function addPage(entry: PDFObject | undefined, listedNode: PDFDict): void {
     // A page that is listed twice is displayed twice, and each occurrence is edited separately.
-    const node = visitedNodes.has(listedNode) ? listedNode.clone() : listedNode;
+    const node = visitedEntries.has(entry) ? listedNode.clone() : listedNode;
     const ref = entry instanceof PDFRef && node === listedNode ? entry : context.register(node);
     node.set(PDFName.Type, PDFName.Page);
-    visitedNodes.add(node);
+    visitedEntries.add(entry);
     appendPage({ ref, node });
   }
 
-  async function visitKids(parent: PDFDict, kids: PDFArray, depth: number): Promise<void> {
+  /** Returns false when the entry has to be parsed now. */
+  function addUnparsedPage(entry: PDFObject, parentEntry: PDFObject | undefined): boolean {
+    const isNewRef = entry instanceof PDFRef && !visitedEntries.has(entry);
+    if (!isNewRef || !(parentEntry instanceof PDFRef)) return false;
+    const page = readUnparsedPage(context, objects, entry, parentEntry);
+    if (!page) return false;
+    visitedEntries.add(entry);
+    appendPage(page);
+    return true;
+  }
+
+  async function visitKids(
+    parentEntry: PDFObject | undefined,
+    parent: PDFDict,
+    kids: PDFArray,
+    depth: number,
+  ): Promise<void> {
     assertWithinLimit('nestingDepth', depth);
-    if (visitedNodes.has(parent)) throw new AppError('TooComplex', 'The page tree has a cycle');
-    visitedNodes.add(parent);
+    if (visitedEntries.has(parentEntry))
+      throw new AppError('TooComplex', 'The page tree has a cycle');
+    visitedEntries.add(parentEntry);
     parent.set(PDFName.Type, PAGES);
     const attributes = getInheritableAttributes(parent);
     for (const entry of kids.asArray()) {
+      if (visitedEntries.size % PAGES_PER_YIELD === 0) await control.yieldControl();
+      if (attributes.length === 0 && addUnparsedPage(entry, parentEntry)) continue;
       const node = context.lookup(entry);
       if (!(node instanceof PDFDict)) {
         addMissingPage();
@@ -54,16 +81,15 @@ export async function readPages(catalog: PDFDict, control: JobControl): Promise<
       }
       for (const [key, value] of attributes) if (!node.has(key)) node.set(key, value);
       const nodeKids = context.lookup(node.get(KIDS));
-      if (nodeKids instanceof PDFArray) await visitKids(node, nodeKids, depth + 1);
+      if (nodeKids instanceof PDFArray) await visitKids(entry, node, nodeKids, depth + 1);
       else addPage(entry, node);
-      if (visitedNodes.size % PAGES_PER_YIELD === 0) await control.yieldControl();
     }
   }
 
   const root = getDict(catalog, 'Pages');
   if (!root) throw new SyntaxError('The catalog has no Pages dictionary');
   const rootKids = context.lookup(root.get(KIDS));
-  if (rootKids instanceof PDFArray) await visitKids(root, rootKids, 1);
+  if (rootKids instanceof PDFArray) await visitKids(catalog.get(PAGES), root, rootKids, 1);
   else addPage(catalog.get(PAGES), root);
 
   // PDFium trusts a positive Count, so that is how many pages the user has seen.

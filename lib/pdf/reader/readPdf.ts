@@ -5,7 +5,8 @@ import type { JobControl } from '@/lib/model/job';
 import { MalformedPdfError } from '@/lib/pdf/malformedPdfError';
 import { getDict } from '@/lib/pdf/objects';
 import type { PdfFile } from '@/lib/pdf/pdfFile';
-import { ObjectParser } from '@/lib/pdf/syntax/parseObject';
+import { ObjectParser, type ReadObject } from '@/lib/pdf/syntax/parseObject';
+import { readUnparsedSyntax } from '@/lib/pdf/syntax/unparsedSyntax';
 import type { FileReader, FileStore } from '@/lib/services/fileStore';
 
 import { enableLazyLookup } from './enableLazyLookup';
@@ -47,9 +48,14 @@ async function readStructure(
   if (trailer.has(PDFName.of('Encrypt'))) throw new SyntaxError('The file is encrypted');
 
   const loader = new ObjectLoader(source, parser, locations);
-  const peekObject = enableLazyLookup(context, (ref) => {
+  const readUnparsed: ReadObject = (lexer) =>
+    readUnparsedSyntax(lexer) ?? parser.parseObject(lexer);
+  const objects = enableLazyLookup(context, (ref, form) => {
     try {
-      return loader.loadObject(ref.objectNumber);
+      return loader.loadObject(
+        ref.objectNumber,
+        form === 'parsed' ? parser.parseObject : readUnparsed,
+      );
     } catch (error) {
       throw convertError(error, path);
     }
@@ -65,8 +71,9 @@ async function readStructure(
 
   const catalog = getDict(trailer, 'Root');
   if (!catalog) throw new SyntaxError('The trailer has no Root dictionary');
-  const pages = await readPages(catalog, control);
-  return { context, catalog, pages, peekObject, close: () => reader.close() };
+  const pages = await readPages(catalog, objects, control);
+  const { peekObject, peekUnparsedObject } = objects;
+  return { context, catalog, pages, peekObject, peekUnparsedObject, close: () => reader.close() };
 }
 
 function convertError(error: unknown, path: string): unknown {

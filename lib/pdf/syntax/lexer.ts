@@ -1,9 +1,10 @@
-const SPACE = String.raw`[\0\t\n\f\r ]`;
+export const SPACE = String.raw`[\0\t\n\f\r ]`;
 export const REGULAR_CHARACTER = String.raw`[^\0\t\n\f\r ()<>[\]{}/%]`;
+export const REFERENCE = String.raw`\d+${SPACE}+\d+${SPACE}+R(?![A-Z])`;
 
 const TOKEN_ALTERNATIVES = [
   `/${REGULAR_CHARACTER}*`, // name
-  String.raw`\d+${SPACE}+\d+${SPACE}+R(?![A-Z])`, // reference
+  REFERENCE,
   String.raw`[-+.\d]+`, // number
   `${REGULAR_CHARACTER}+`, // keyword or operator
   '<<|>>',

@@ -28,6 +28,14 @@ export function parseName(token: string): PDFName {
   return PDFName.of(token.slice(1).replace(/#[\da-f]{2}/gi, (escape) => escape.toUpperCase()));
 }
 
+export function parseReference(token: string): PDFRef {
+  // Like PDFium, ignore the generation number: only one generation of an object is in use.
+  return PDFRef.of(parseInt(token, 10));
+}
+
+/** Reads the object at the lexer's position. */
+export type ReadObject = (lexer: Lexer) => PDFObject;
+
 /** Builds pdf-lib objects from tokens. Invalid syntax throws `SyntaxError`. */
 export class ObjectParser {
   /** Names, numbers and references are immutable, recur often, and are slow to construct. */
@@ -37,10 +45,10 @@ export class ObjectParser {
 
   constructor(private readonly context: PDFContext) {}
 
-  parseObject(lexer: Lexer): PDFObject {
+  readonly parseObject: ReadObject = (lexer) => {
     this.valueCount = 0;
     return this.parseValue(lexer, lexer.readToken(), 0);
-  }
+  };
 
   private parseValue(lexer: Lexer, token: string, depth: number): PDFObject {
     if (++this.valueCount > LIMITS.valueCount) assertWithinLimit('valueCount', this.valueCount);
@@ -90,8 +98,7 @@ export class ObjectParser {
 
 function parseNumericToken(token: string): PDFRef | PDFNumber {
   if (!NUMERIC_TOKEN_PATTERN.test(token)) throw new SyntaxError('A token is not a PDF object');
-  // Like PDFium, ignore the generation number: only one generation of an object is in use.
-  if (token.endsWith('R')) return PDFRef.of(parseInt(token, 10));
+  if (token.endsWith('R')) return parseReference(token);
   const value = parseFloat(token);
   return PDFNumber.of(Number.isFinite(value) ? value : 0);
 }

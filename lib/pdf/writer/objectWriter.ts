@@ -11,7 +11,9 @@ import {
 
 import type { JobControl } from '@/lib/model/job';
 import { readStreamChunk } from '@/lib/pdf/fileStream';
-import { isPageTreeNode, type PdfFile } from '@/lib/pdf/pdfFile';
+import { assertWithinLimit } from '@/lib/pdf/limits';
+import { isPageTreeNode, type PdfFile, type PdfPage } from '@/lib/pdf/pdfFile';
+import { UnparsedSyntax } from '@/lib/pdf/syntax/unparsedSyntax';
 
 import type { BufferedOutput } from './bufferedOutput';
 
@@ -42,14 +44,21 @@ export class ObjectWriter {
     return objectNumber;
   }
 
-  /** Returns the syntax of the entries, and queues each object that they refer to. */
+  /** Like `serializeObject`, without the dictionary's delimiters. */
   serializeEntries(dict: PDFDict, omittedKey?: PDFName): string {
     let text = '';
     dict.asMap().forEach((value, key) => {
-      if (key === omittedKey) return;
-      text += `${key.asString()} ${this.syntaxByObject.get(value) ?? this.serializeObject(value)}`;
+      if (key !== omittedKey) text += `${key.asString()} ${this.serializeObject(value)}`;
     });
     return text;
+  }
+
+  /** Like `serializeEntries`, without the page's Parent. */
+  serializePageEntries(page: PdfPage): string {
+    const entries = page.getUnparsedEntries?.();
+    return entries
+      ? this.serializeObject(entries)
+      : this.serializeEntries(page.node, PDFName.Parent);
   }
 
   writeObject(objectNumber: number, text: string): void {
@@ -62,7 +71,7 @@ export class ObjectWriter {
     let writtenCount = 0;
     // The loop also visits the entries that are queued while it runs.
     for (const { objectNumber, key } of this.pendingObjects) {
-      const object = key instanceof PDFRef ? (this.pdf.peekObject(key) ?? PDFNull) : key;
+      const object = key instanceof PDFRef ? this.loadObject(key) : key;
       if (object instanceof PDFStream) await this.writeStream(objectNumber, object);
       // The pages of the output have reserved numbers, so a page that gets here was removed.
       else if (isPageTreeNode(object)) this.writeObject(objectNumber, 'null');
@@ -74,17 +83,25 @@ export class ObjectWriter {
     this.pendingObjects.length = 0;
   }
 
-  /** Callers look in `syntaxByObject` first. */
-  private serializeObject(object: PDFObject): string {
+  private loadObject(ref: PDFRef): PDFObject {
+    const object = this.pdf.peekUnparsedObject(ref);
+    const mayBePageTreeNode = object instanceof UnparsedSyntax && object.text.includes('/Page');
+    return (mayBePageTreeNode ? this.pdf.peekObject(ref) : object) ?? PDFNull;
+  }
+
+  /** Returns the syntax of `object`, and queues each object that it refers to. */
+  private readonly serializeObject = (object: PDFObject): string =>
+    this.syntaxByObject.get(object) ?? this.createSyntax(object);
+
+  private createSyntax(object: PDFObject): string {
+    if (object instanceof UnparsedSyntax) return object.replaceReferences(this.serializeObject);
     if (object instanceof PDFDict) return `<<${this.serializeEntries(object)}>>`;
     if (object instanceof PDFArray) {
-      const elements = object
-        .asArray()
-        .map((element) => this.syntaxByObject.get(element) ?? this.serializeObject(element));
-      return `[${elements.join(' ')}]`;
+      return `[${object.asArray().map(this.serializeObject).join(' ')}]`;
     }
     if (object instanceof PDFRef || object instanceof PDFStream) {
       const objectNumber = this.reserveNumber(object);
+      assertWithinLimit('objectCount', objectNumber);
       this.pendingObjects.push({ objectNumber, key: object });
       return `${objectNumber} 0 R`;
     }

@@ -45,14 +45,53 @@ test('unreachable objects and old revisions are not written', async () => {
   expect(await rewriteToText(file)).not.toContain('secret');
 });
 
-test('a removed page is not written although a link and the catalog refer to it', async () => {
-  const file = createRawPdf({
-    pages: ['/Annots[<</Subtype/Link/Dest[102 0 R/Fit]>>]', '/Contents 3 0 R'],
-    catalog: '/OpenAction[102 0 R/Fit]/OldTree 2 0 R',
-    objects: { 3: formatStream('(secret) Tj') },
+describe.each([
+  ['that inherit attributes', '/MediaBox[0 0 200 100]'],
+  ['that are copied unparsed', ''],
+])('with pages %s', (_name, tree) => {
+  test('a removed page is not written although a link and the catalog refer to it', async () => {
+    const file = createRawPdf({
+      tree,
+      pages: ['/Annots[<</Subtype/Link/Dest[102 0 R/Fit]>>]', '/Contents 3 0 R'],
+      catalog: '/OpenAction[102 0 R/Fit]/OldTree 2 0 R',
+      objects: { 3: formatStream('(secret) Tj') },
+    });
+
+    expect(await rewriteToText(file, (pdf) => pdf.pages.pop())).not.toContain('secret');
   });
 
-  expect(await rewriteToText(file, (pdf) => pdf.pages.pop())).not.toContain('secret');
+  test.each([
+    ['its node', (pdf) => pdf.pages[0].node],
+    ['a lookup of its reference', (pdf) => pdf.context.lookup(pdf.pages[0].ref)],
+  ])('an entry that is deleted through %s is not written', async (_route, getNode) => {
+    const file = createRawPdf({ tree, pages: ['/Value(secret)'] });
+
+    const text = await rewriteToText(file, (pdf) => getNode(pdf).delete(PDFName.of('Value')));
+
+    expect(text).not.toContain('secret');
+  });
+
+  test('a page that is replaced under its reference is not written', async () => {
+    const file = createRawPdf({ tree, pages: ['/Value(secret)'] });
+
+    const text = await rewriteToText(file, (pdf) => {
+      pdf.pages[0] = { ref: pdf.pages[0].ref, node: pdf.context.obj({ Type: 'Page' }) };
+    });
+
+    expect(text).not.toContain('secret');
+  });
+
+  test('a page whose last key has no value keeps its Parent', async () => {
+    const copy = await readRawPdf(await rewriteToText(createRawPdf({ tree, pages: ['/Rotate'] })));
+
+    expect(getValue(copy.pages[0].node, 'Parent')).toBe(getValue(copy.catalog, 'Pages'));
+  });
+
+  test('each page has one Parent', async () => {
+    const text = await rewriteToText(createRawPdf({ tree, pages: ['', ''] }));
+
+    expect(text.match(/\/Parent/g)).toHaveLength(2);
+  });
 });
 
 test('inherited resources are written once for all pages', async () => {
@@ -120,13 +159,14 @@ describe('round trip', () => {
     return object.entries().map(([key, value]) => [String(key), describeObject(context, value)]);
   }
 
-  test('the reader gives back every object that the writer wrote', () =>
+  test('every object survives being written, copied and read', () =>
     fc.assert(
       fc.asyncProperty(builder, async (build) => {
         const pdf = createPdf();
         pdf.pages.push(createPage(pdf, { Value: [build(pdf.context)] }));
 
-        const copy = await readRawPdf(readFileSync(await writeTemporaryPdf(pdf)));
+        const file = readFileSync(await writeTemporaryPdf(pdf));
+        const copy = await readRawPdf(await rewriteToText(file));
 
         expect(describeObject(copy.context, getValue(copy.pages[0].node, 'Value'))).toEqual(
           describeObject(pdf.context, getValue(pdf.pages[0].node, 'Value')),

@@ -37,15 +37,15 @@ async function writeDocument(
   const writer = new ObjectWriter(pdf, output, control);
   const catalogNumber = writer.reserveNumber(Root);
   const treeNumber = writer.reserveNumber();
-  const pages = pdf.pages.map(({ ref, node }) => ({ node, number: writer.reserveNumber(ref) }));
+  const pages = pdf.pages.map((page) => ({ page, number: writer.reserveNumber(page.ref) }));
 
   output.writeText(`${context.header.toString()}\n`);
-  const kids = pages.map((page) => `${page.number} 0 R`).join(' ');
+  const kids = pages.map(({ number }) => `${number} 0 R`).join(' ');
   writer.writeObject(treeNumber, `<</Type/Pages/Count ${pages.length}/Kids[${kids}]>>`);
-  for (const [index, page] of pages.entries()) {
+  for (const [index, { page, number }] of pages.entries()) {
     await startPage(control, index, pages.length, 'writing');
-    const entries = writer.serializeEntries(page.node, PDFName.Parent);
-    writer.writeObject(page.number, `<<${entries}/Parent ${treeNumber} 0 R>>`);
+    const entries = writer.serializePageEntries(page);
+    writer.writeObject(number, `<</Parent ${treeNumber} 0 R${entries}>>`);
     await writer.writePendingObjects();
   }
 

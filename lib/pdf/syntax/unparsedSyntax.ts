@@ -1,0 +1,52 @@
+import { PDFObject, type PDFRef } from 'pdf-lib';
+
+import { REFERENCE, SPACE, type Lexer } from './lexer';
+import { parseReference } from './parseObject';
+
+const MAX_DEPTH = 4;
+/** Bounds the backtracking stack of the pattern. */
+const MAX_REPEAT_COUNT = 100_000;
+/** Names, numbers, references and keywords. Without `#` and `%`, a name has only one spelling. */
+const SIMPLE_VALUES = String.raw`[^()<>[\]{}#%]*`;
+const UNNESTED_STRING = String.raw`\([^()\\]*(?:\\[^][^()\\]*){0,${MAX_REPEAT_COUNT}}\)`;
+const HEX_STRING = String.raw`<[\dA-Fa-f\s]*>`;
+
+function createContainerPattern(maxDepth: number): string {
+  const containers = maxDepth > 1 ? [createContainerPattern(maxDepth - 1)] : [];
+  const child = [...containers, UNNESTED_STRING, HEX_STRING].join('|');
+  const content = `${SIMPLE_VALUES}(?:(?:${child})${SIMPLE_VALUES}){0,${MAX_REPEAT_COUNT}}`;
+  return String.raw`<<${content}>>|\[${content}\]`;
+}
+
+/** A dictionary or an array, unless it may be the start of a stream. */
+const CONTAINER_PATTERN = new RegExp(
+  String.raw`\s*(?:${createContainerPattern(MAX_DEPTH)})(?!${SPACE}*(?:stream|%))`,
+  'y',
+);
+/** Matches strings too, so that what looks like a reference inside one is passed over. */
+const REFERENCE_PATTERN = new RegExp(String.raw`${UNNESTED_STRING}|(?<!\d)${REFERENCE}`, 'g');
+
+/**
+ * Objects as the file spells them. Most objects are only copied, and that takes a fraction of the
+ * time of parsing and serialising them.
+ */
+export class UnparsedSyntax extends PDFObject {
+  constructor(readonly text: string) {
+    super();
+  }
+
+  /** Returns the text with each reference replaced by the result of `serializeRef`. */
+  replaceReferences(serializeRef: (ref: PDFRef) => string): string {
+    return this.text.replace(REFERENCE_PATTERN, (token) =>
+      token[0] === '(' ? token : serializeRef(parseReference(token)),
+    );
+  }
+}
+
+/** Reads a dictionary or an array. For anything that needs the parser, it reads nothing. */
+export function readUnparsedSyntax(lexer: Lexer): UnparsedSyntax | undefined {
+  const start = lexer.position;
+  lexer.skipMatch(CONTAINER_PATTERN);
+  const text = lexer.text.slice(start, lexer.position).trimStart();
+  return text ? new UnparsedSyntax(text) : undefined;
+}
