@@ -64,10 +64,8 @@ test('the release holds only the font weights and the icon set in use', () => {
   ]);
 });
 
-test('the release bundle holds the glyph names of one icon set', () => {
-  expect(listSourceMatches(/\/(?:glyphmaps|expo-symbols)\/(.+)/)).toEqual([
-    'MaterialCommunityIcons.json',
-  ]);
+test("the release bundle holds nothing of the router's Material Symbols", () => {
+  expect(listSourceMatches(/\/(expo-symbols|material-symbols)\//)).toEqual([]);
 });
 
 test('the release bundle holds only the English messages of zod', () => {
