@@ -7,7 +7,10 @@ const PAGE_TREE_TYPES: (PDFObject | undefined)[] = [PDFName.Page, PDFName.of('Pa
 
 export interface PdfPage {
   readonly ref: PDFRef;
-  /** The page's dictionary, with the attributes that it inherits from the page tree. */
+  /**
+   * The page's dictionary, with the attributes that it inherits from the page tree. The first read
+   * may parse it, so a loop over all pages yields.
+   */
   readonly node: PDFDict;
   /** True for the blank page that stands for one which the page tree lists or counts, but lacks. */
   readonly isMissing?: boolean;

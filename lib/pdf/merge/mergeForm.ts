@@ -45,9 +45,8 @@ export async function mergeForm(
 async function listFields(pages: PdfPage[], control: JobControl): Promise<PDFDict[]> {
   const fields = new Set<PDFDict>();
   for (const page of pages) {
-    const annotations = getDicts(page.node, 'Annots');
-    if (annotations.length > 0) await control.yieldControl();
-    for (const annotation of annotations) {
+    await control.yieldControl();
+    for (const annotation of getDicts(page.node, 'Annots')) {
       if (getName(annotation, 'Subtype') === 'Widget') fields.add(annotation);
     }
   }

@@ -31,10 +31,11 @@ export async function filterAnnotations(
   control: JobControl,
   isKept: (annotation: PDFDict, page: PdfPage) => boolean = () => true,
 ): Promise<Set<PDFDict>> {
-  const annotatedPages = pages.filter((page) => page.node.has(ANNOTS));
+  const annotatedPages: PdfPage[] = [];
   const candidates = new Set<PDFDict>();
-  for (const page of annotatedPages) {
+  for (const page of pages) {
     await control.yieldControl();
+    if (page.node.has(ANNOTS)) annotatedPages.push(page);
     for (const annotation of getDicts(page.node, 'Annots')) {
       if (isKept(annotation, page)) candidates.add(annotation);
     }
