@@ -1,11 +1,14 @@
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getRectStyle } from '@/components/page-surface/getRectStyle';
 import type { DisplayedPage } from '@/components/page-surface/types';
-
 import { inflateRect } from '@/lib/model/geometry';
+import { getLineRects } from '@/lib/text/getLineRects';
+
 import type { DocumentSearch } from './useDocumentSearch';
+import { usePageCharactersQuery } from './usePageCharactersQuery';
 
 const PADDING_DP = 2;
 
@@ -15,10 +18,22 @@ interface SearchHitOverlayProps {
 }
 
 export function SearchHitOverlay({ page, search }: SearchHitOverlayProps): ReactNode {
+  const hits = search.hits.filter(({ pageIndex }) => pageIndex === page.pageIndex);
+  const getCharactersQuery = usePageCharactersQuery();
+  const { data: characters } = useQuery({
+    ...getCharactersQuery(page.pageIndex),
+    enabled: hits.length > 0,
+  });
+  if (!characters) return null;
+
   const padding = { w: PADDING_DP / page.widthDp, h: PADDING_DP / page.heightDp };
-  return search.hits
-    .filter(({ pageIndex }) => pageIndex === page.pageIndex)
-    .flatMap((hit) => hit.rects.map((rect) => ({ rect, isCurrent: hit === search.currentHit })))
+  return hits
+    .flatMap((hit) =>
+      getLineRects(characters, hit.range).map((rect) => ({
+        rect,
+        isCurrent: hit === search.currentHit,
+      })),
+    )
     .map(({ rect, isCurrent }, index) => (
       <View
         key={index}

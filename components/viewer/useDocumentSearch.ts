@@ -1,10 +1,15 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useOpenDocument } from '@/context/documentSession';
 import { useLibrary } from '@/hooks/useLibrary';
 import { createJobContext } from '@/lib/documents/context';
 import { searchDocument, type SearchHit } from '@/lib/features/viewer/searchDocument';
+import type { PageRect } from '@/lib/model/geometry';
+import { getLineRects } from '@/lib/text/getLineRects';
 import { showErrorToast } from '@/stores/toast';
+
+import { usePageCharactersQuery } from './usePageCharactersQuery';
 
 const TYPING_DELAY_MS = 200;
 const PUBLISH_INTERVAL_MS = 200;
@@ -30,18 +35,27 @@ export interface DocumentSearch extends Omit<SearchProgress, 'query'> {
 export function useDocumentSearch(
   query: string,
   currentPageIndex: number,
-  onShowHit: (hit: SearchHit) => void,
+  onShowHit: (pageIndex: number, rect: PageRect | undefined) => void,
 ): DocumentSearch {
   const library = useLibrary();
   const source = useOpenDocument();
+  const queryClient = useQueryClient();
+  const getCharactersQuery = usePageCharactersQuery();
   const [result, setResult] = useState<SearchProgress | null>(null);
   const [currentHit, setCurrentHit] = useState<SearchHit | null>(null);
+  /** The user may step on while a page's character boxes load. */
+  const latestHitRef = useRef<SearchHit | null>(null);
   const isBlank = query.trim() === '';
 
-  function showHit(hit: SearchHit | undefined): void {
+  async function showHit(hit: SearchHit | undefined): Promise<void> {
     if (!hit) return;
     setCurrentHit(hit);
-    onShowHit(hit);
+    latestHitRef.current = hit;
+    const rect = await queryClient.fetchQuery(getCharactersQuery(hit.pageIndex)).then(
+      (characters) => getLineRects(characters, hit.range)[0],
+      () => undefined,
+    );
+    if (latestHitRef.current === hit) onShowHit(hit.pageIndex, rect);
   }
 
   const showFirstHit = useEffectEvent(showHit);
@@ -71,7 +85,7 @@ export function useDocumentSearch(
       if (signal.aborted) return;
       const isFirst = foundHits.length === 0;
       foundHits.push(...hits.slice(0, MAX_HIT_COUNT - foundHits.length));
-      if (isFirst) showFirstHit(hits[0]);
+      if (isFirst) void showFirstHit(hits[0]);
       if (foundHits.length === MAX_HIT_COUNT) {
         publishResult('stopped');
         controller.abort();
@@ -109,7 +123,7 @@ export function useDocumentSearch(
     currentHit,
     stepHit(step) {
       const index = hits.findIndex((hit) => hit === currentHit);
-      showHit(hits.at((index + step) % hits.length));
+      void showHit(hits.at((index + step) % hits.length));
     },
   };
 }

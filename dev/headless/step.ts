@@ -1,7 +1,7 @@
+import type { LocatedHit } from '@/dev/common/locateSearchHits';
 import type { JobContext } from '@/lib/documents/context';
 import type { OpenDocument } from '@/lib/documents/openDocument';
 import type { Document } from '@/lib/model/document';
-import type { PageRect } from '@/lib/model/geometry';
 import type { PageOcrResult } from '@/lib/model/ocrResult';
 
 export interface StepResult {
@@ -9,7 +9,7 @@ export interface StepResult {
   document: Document;
   /** The password of `document`, when it differs from that of the source. */
   password?: string | null;
-  searchHits?: { pageIndex: number; rects: PageRect[] }[];
+  searchHits?: LocatedHit[];
   ocrResults?: PageOcrResult[];
 }
 

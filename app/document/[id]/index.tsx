@@ -41,8 +41,8 @@ export default function ViewerScreen(): ReactNode {
   const isSearching = query !== null;
 
   const editor = useAnnotationEditor(pageIndex);
-  const search = useDocumentSearch(query ?? '', pageIndex, ({ pageIndex, rects: [rect] }) =>
-    surfaceRef.current?.jumpToRect(pageIndex, rect),
+  const search = useDocumentSearch(query ?? '', pageIndex, (hitPageIndex, rect) =>
+    surfaceRef.current?.jumpToRect(hitPageIndex, rect),
   );
   useSavedPageIndex(document, pageIndex);
   useSystemBack(isSearching, () => setQuery(null));

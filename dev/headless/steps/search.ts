@@ -1,8 +1,8 @@
-import { searchDocument } from '@/lib/features/viewer/searchDocument';
+import { locateSearchHits } from '@/dev/common/locateSearchHits';
 
 import type { Step } from '../step';
 
 export const runStep: Step<{ query: string }> = async (context, source, { query }) => ({
   document: source.document,
-  searchHits: await searchDocument(context, source, query),
+  searchHits: await locateSearchHits(context, source, query),
 });

@@ -1,10 +1,10 @@
 import { degrees, PDFDocument } from 'pdf-lib';
 
 import { PageBuilder } from '@/dev/samples/samplePage';
+import { locateSearchHits } from '@/dev/common/locateSearchHits';
 import { createScannedPdf } from '@/dev/samples/samplePdf';
 import { createJobContext } from '@/lib/documents/context';
 import { openDocument } from '@/lib/documents/openDocument';
-import { searchDocument } from '@/lib/features/viewer/searchDocument';
 import { AppError } from '@/lib/model/errors';
 import { createSolidImage } from '@/tests/support/imageFixtures';
 import { readPageTexts, renderPagePixels } from '@/tests/support/inspectPdf';
@@ -76,7 +76,7 @@ test.each([0, 90, 180, 270])('a hit covers the print of a page turned by %d', as
   });
 
   const copy = await openDocument(context, document, null);
-  const [{ rects }] = await searchDocument(context, copy, NOTE_TEXT);
+  const [{ rects }] = await locateSearchHits(context, copy, NOTE_TEXT);
   const inkRect = findInkRect(await renderPagePixels(document.filePath), PAPER_TOLERANCE);
   const errors = Object.keys(inkRect).map((key) => Math.abs(rects[0][key] - inkRect[key]));
   expect(Math.max(...errors)).toBeLessThan(0.012);

@@ -1,3 +1,4 @@
+import { locateSearchHits } from '@/dev/common/locateSearchHits';
 import { createJobContext } from '@/lib/documents/context';
 import { AppError } from '@/lib/model/errors';
 import { renderPagePixels } from '@/tests/support/inspectPdf';
@@ -34,7 +35,7 @@ test('hits are reported page by page, from the start page', async () => {
 test('a hit across a line break has a rectangle on each line', async () => {
   const source = await openTextPdf(context, { pages: ['the security\ndeposit is due'] });
 
-  const [hit] = await searchDocument(context, source, 'security deposit');
+  const [hit] = await locateSearchHits(context, source, 'security deposit');
 
   expect(hit.rects).toHaveLength(2);
 });
@@ -44,10 +45,19 @@ test.each([0, 90, 180, 270])('a hit covers its word on a cropped page at %d°', 
   const source = await openTextPdf(context, { pages: [page] });
   const { x, y, w, h } = findInkRect(await renderPagePixels(source.path, { dpi: 144 }));
 
-  const [hit] = await searchDocument(context, source, 'deposit');
+  const [hit] = await locateSearchHits(context, source, 'deposit');
 
   const [closeX, closeY, closeW, closeH] = [x, y, w, h].map((value) => expect.closeTo(value, 2));
   expect(hit.rects).toEqual([{ x: closeX, y: closeY, w: closeW, h: closeH }]);
+});
+
+test('a search loads no character boxes', async () => {
+  const source = await openTextPdf(context, { pages: PAGES });
+  const extractPageCharacters = jest.spyOn(context.services.pdfEngine, 'extractPageCharacters');
+
+  await searchDocument(context, source, 'deposit');
+
+  expect(extractPageCharacters).not.toHaveBeenCalled();
 });
 
 test('a page that cannot be read does not hide later hits', async () => {

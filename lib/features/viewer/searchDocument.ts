@@ -1,29 +1,16 @@
 import type { JobContext } from '@/lib/documents/context';
 import type { OpenDocument } from '@/lib/documents/openDocument';
 import { readPageText } from '@/lib/documents/readPageText';
-import type { PageRect } from '@/lib/model/geometry';
 import { startPage } from '@/lib/model/job';
-import type { PdfEngine } from '@/lib/services/pdfEngine';
-import { findMatches } from '@/lib/text/findMatches';
-import { getLineRects } from '@/lib/text/getLineRects';
+import { findMatches, type TextRange } from '@/lib/text/findMatches';
 
 export interface SearchHit {
   pageIndex: number;
-  /** One rectangle for each line of the match. */
-  rects: PageRect[];
-}
-
-async function searchPage(
-  pdfEngine: PdfEngine,
-  handle: number,
-  pageIndex: number,
-  query: string,
-): Promise<SearchHit[]> {
-  // Character boxes cost far more than text, so only a page with a match loads them.
-  const matches = findMatches(await readPageText(pdfEngine, handle, pageIndex), query);
-  if (matches.length === 0) return [];
-  const characters = await pdfEngine.extractPageCharacters(handle, pageIndex);
-  return matches.map((match) => ({ pageIndex, rects: getLineRects(characters, match) }));
+  /**
+   * In the page's text. `getLineRects` locates it. Character boxes cost several times as much as the
+   * text, so only a page on screen loads them.
+   */
+  range: TextRange;
 }
 
 /**
@@ -41,7 +28,8 @@ export async function searchDocument(
   for (let searchedCount = 0; searchedCount < pageCount; searchedCount++) {
     await startPage(context, searchedCount, pageCount);
     const pageIndex = (startPageIndex + searchedCount) % pageCount;
-    const hits = await searchPage(context.services.pdfEngine, handle, pageIndex, query);
+    const text = await readPageText(context.services.pdfEngine, handle, pageIndex);
+    const hits = findMatches(text, query).map((range) => ({ pageIndex, range }));
     hitsByPageIndex[pageIndex] = hits;
     if (hits.length > 0) onPageHits?.(hits);
   }
