@@ -108,6 +108,8 @@ export class TextIndexRepo {
     const isTitleMatchSql = words.map(() => 'instr(folded_title, ?)').join(' AND ');
     const isCandidateSql =
       candidateCount === null ? 'TRUE' : `rowid / ${ROWIDS_PER_DOCUMENT} IN candidates`;
+    // A negative LIMIT means none.
+    const candidateLimit = candidateCount ?? -1;
     const filterSql = getFilterSql(options);
     const orderSql = getOrderSql(options);
     const rows = await this.database.query<
@@ -138,8 +140,8 @@ export class TextIndexRepo {
        FROM results JOIN documents USING (row_id) ORDER BY is_title_match DESC, ${orderSql}`,
       [
         ...words.map(foldText),
-        candidateCount ?? -1,
-        candidateCount,
+        candidateLimit,
+        candidateLimit,
         createMatchExpression(words),
         ...getPagingParameters(options),
       ],
