@@ -1,7 +1,7 @@
 import { PDFDict, PDFName, PDFNumber, type PDFObject } from 'pdf-lib';
 
 import { FileStream } from '@/lib/pdf/fileStream';
-import { assertWithinLimit } from '@/lib/pdf/limits';
+import { assertWithinLimit, LIMITS } from '@/lib/pdf/limits';
 import { Lexer } from '@/lib/pdf/syntax/lexer';
 import type { ReadObject } from '@/lib/pdf/syntax/parseObject';
 
@@ -10,6 +10,7 @@ import type { PdfSource } from './pdfSource';
 const INITIAL_TEXT_LENGTH = 512;
 /** Text that must follow the last token read, to be sure that it and its line end are whole. */
 const LOOKAHEAD_LENGTH = 32;
+const END_PATTERN = /endobj|stream|startxref/;
 const STREAM_START_PATTERN = /^(?: *(?:\r\n|\n|\r))?/;
 const STREAM_END_PATTERN = /^[\0\s]*endstream/;
 
@@ -23,6 +24,9 @@ export function parseAtOffset<Result>(
     assertWithinLimit('objectSizeBytes', length);
     const lexer = new Lexer(source.readText(offset, length));
     const isRestOfFile = lexer.text.length < length;
+    const canGrow = !isRestOfFile && length < LIMITS.objectSizeBytes;
+    // Parsing a long object before the text reaches its end would be wasted.
+    if (length > INITIAL_TEXT_LENGTH && canGrow && !END_PATTERN.test(lexer.text)) continue;
     try {
       const result = parse(lexer);
       if (isRestOfFile || lexer.position + LOOKAHEAD_LENGTH < length) return result;

@@ -25,6 +25,8 @@ const CONTAINER_PATTERN = new RegExp(
 );
 /** Matches strings too, so that what looks like a reference inside one is passed over. */
 const REFERENCE_PATTERN = new RegExp(String.raw`${UNNESTED_STRING}|(?<!\d)${REFERENCE}`, 'g');
+/** Up to 500 pieces that each end with a string or an `R`, so that no reference is divided. */
+const PART_PATTERN = new RegExp(`(?:[^(R]*(?:${UNNESTED_STRING}|R)){1,500}|[^]+`, 'g');
 
 /**
  * Objects as the file spells them. Most objects are only copied, and that takes a fraction of the
@@ -33,6 +35,11 @@ const REFERENCE_PATTERN = new RegExp(String.raw`${UNNESTED_STRING}|(?<!\d)${REFE
 export class UnparsedSyntax extends PDFObject {
   constructor(readonly text: string) {
     super();
+  }
+
+  /** Returns consecutive parts, in each of which references take a few milliseconds to replace. */
+  splitIntoParts(): UnparsedSyntax[] {
+    return (this.text.match(PART_PATTERN) ?? []).map((text) => new UnparsedSyntax(text));
   }
 
   /** Returns the text with each reference replaced by the result of `serializeRef`. */

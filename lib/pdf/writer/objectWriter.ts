@@ -19,6 +19,7 @@ import type { BufferedOutput } from './bufferedOutput';
 
 const STREAM_CHUNK_SIZE_BYTES = 256 * 1024;
 const OBJECTS_PER_YIELD = 32;
+const MAX_SHORT_SYNTAX_LENGTH = 16 * 1024;
 const MIN_INTEGER = -(2 ** 31);
 /** Flags are unsigned. */
 const MAX_INTEGER = 2 ** 32 - 1;
@@ -73,6 +74,7 @@ export class ObjectWriter {
     for (const { objectNumber, key } of this.pendingObjects) {
       const object = key instanceof PDFRef ? this.loadObject(key) : key;
       if (object instanceof PDFStream) await this.writeStream(objectNumber, object);
+      else if (isLongSyntax(object)) await this.writeLongSyntax(objectNumber, object);
       // The pages of the output have reserved numbers, so a page that gets here was removed.
       else if (isPageTreeNode(object)) this.writeObject(objectNumber, 'null');
       // An object that is only a reference is invalid, and viewers read it as null.
@@ -110,6 +112,16 @@ export class ObjectWriter {
     return syntax;
   }
 
+  /** A tagged document lists tens of thousands of references in one array. */
+  private async writeLongSyntax(objectNumber: number, syntax: UnparsedSyntax): Promise<void> {
+    let text = '';
+    for (const part of syntax.splitIntoParts()) {
+      await this.control.yieldControl();
+      text += this.serializeObject(part);
+    }
+    this.writeObject(objectNumber, text);
+  }
+
   private async writeStream(objectNumber: number, stream: PDFStream): Promise<void> {
     const sizeBytes = stream.getContentsSize();
     const entries = this.serializeEntries(stream.dict, PDFName.Length);
@@ -121,6 +133,10 @@ export class ObjectWriter {
     }
     this.output.writeText('\nendstream\nendobj\n');
   }
+}
+
+function isLongSyntax(object: PDFObject): object is UnparsedSyntax {
+  return object instanceof UnparsedSyntax && object.text.length > MAX_SHORT_SYNTAX_LENGTH;
 }
 
 /** PDFium reads an integer beyond 32 bits as 0, so such a value is written as a real. */

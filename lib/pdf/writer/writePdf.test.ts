@@ -110,6 +110,26 @@ test('a real beyond the range of integers stays a real', async () => {
   expect(await rewriteToText(createRawPdf({ catalog: `/Value${box}` }))).toContain(box);
 });
 
+describe('an array of 20,000 references and strings', () => {
+  const entries = '3 0 R(4 0 R)'.repeat(10_000);
+  const file = createRawPdf({
+    catalog: '/Value 4 0 R',
+    objects: { 3: 'true', 4: `[${entries}1]` },
+  });
+
+  test('is copied whole', async () => {
+    expect(await rewriteToText(file)).toContain(`[${'5 0 R(4 0 R)'.repeat(10_000)}1]`);
+  });
+
+  test('is copied with yields', async () => {
+    const yieldControl = jest.fn();
+
+    await writeTemporaryPdf(await readRawPdf(file), { ...IDLE_CONTROL, yieldControl });
+
+    expect(yieldControl.mock.calls.length).toBeGreaterThan(10);
+  });
+});
+
 test('cancellation stops the writer', async () => {
   const pdf = await readRawPdf(createRawPdf());
   const yieldControl = () => Promise.reject(new AppError('Cancelled', 'The job was cancelled'));
