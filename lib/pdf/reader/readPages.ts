@@ -66,8 +66,9 @@ export async function readPages(
     depth: number,
   ): Promise<void> {
     assertWithinLimit('nestingDepth', depth);
-    if (visitedEntries.has(parentEntry))
+    if (visitedEntries.has(parentEntry)) {
       throw new AppError('TooComplex', 'The page tree has a cycle');
+    }
     visitedEntries.add(parentEntry);
     parent.set(PDFName.Type, PAGES);
     const attributes = getInheritableAttributes(parent);

@@ -1,11 +1,11 @@
-import { PDFDict, type PDFContext, type PDFRef } from 'pdf-lib';
+import { PDFDict, PDFName, type PDFContext, type PDFRef } from 'pdf-lib';
 
 import type { PdfPage } from '@/lib/pdf/pdfFile';
 import { UnparsedSyntax } from '@/lib/pdf/syntax/unparsedSyntax';
 
 import type { LazyObjects } from './enableLazyLookup';
 
-const PAGE_TYPE_PATTERN = /\/Type\s*\/Page\b/;
+const PAGE_TYPE_PATTERN = /\/Type\s*\/Page[\s/>]/;
 
 /**
  * Returns a page that is parsed when its `node` is first read. Returns undefined unless the object
@@ -30,7 +30,12 @@ export function readUnparsedPage(
   return {
     ref,
     get node() {
-      return (node ??= context.lookup(ref, PDFDict));
+      if (!node) {
+        node = context.lookup(ref, PDFDict);
+        // The writer tells a removed page by its Type, and the pattern may have matched elsewhere.
+        node.set(PDFName.Type, PDFName.Page);
+      }
+      return node;
     },
     getUnparsedEntries: () => (objects.isInMemory(ref) ? undefined : entries),
   };

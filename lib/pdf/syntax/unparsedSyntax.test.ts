@@ -15,6 +15,8 @@ test.each([
   ['a stream after a comment', '<</Length 0>> % note\nstream'],
   ['a comment', '<</A 1 % secret\n>>'],
   ['an escaped name', '<</Type/P#61ge>>'],
+  ['a name with spaces', '<</BaseFont/Times New Roman>>'],
+  ['a number that is not one', '[NaN 0]'],
   ['a nested string', '<</A(a(b)c)>>'],
   ['mismatched delimiters', '<</A[1>>]'],
   ['a cut-off dictionary', '<</A<</B 1>>'],

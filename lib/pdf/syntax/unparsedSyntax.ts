@@ -23,6 +23,8 @@ const CONTAINER_PATTERN = new RegExp(
   String.raw`\s*(?:${createContainerPattern(MAX_DEPTH)})(?!${SPACE}*(?:stream|%))`,
   'y',
 );
+/** A word that is not a value, as in `/Times New Roman`. A string may match too, which is harmless. */
+const BARE_WORD_PATTERN = /[\s[\]>)](?!R\b|true|false|null)[A-Za-z]/;
 /** Matches strings too, so that what looks like a reference inside one is passed over. */
 const REFERENCE_PATTERN = new RegExp(String.raw`${UNNESTED_STRING}|(?<!\d)${REFERENCE}`, 'g');
 /** Up to 500 pieces that each end with a string or an `R`, so that no reference is divided. */
@@ -55,5 +57,7 @@ export function readUnparsedSyntax(lexer: Lexer): UnparsedSyntax | undefined {
   const start = lexer.position;
   lexer.skipMatch(CONTAINER_PATTERN);
   const text = lexer.text.slice(start, lexer.position).trimStart();
-  return text ? new UnparsedSyntax(text) : undefined;
+  if (text && !BARE_WORD_PATTERN.test(text)) return new UnparsedSyntax(text);
+  lexer.position = start;
+  return undefined;
 }

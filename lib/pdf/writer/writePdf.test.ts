@@ -6,6 +6,7 @@ import { PDFArray, PDFDict, PDFHexString, PDFName, PDFStream } from 'pdf-lib';
 import { AppError } from '@/lib/model/errors';
 import { getValue } from '@/lib/pdf/objects';
 import { createPage, createPdf } from '@/lib/pdf/pdfFile';
+import { removeDroppedPages } from '@/lib/pdf/sanitize/removeDroppedPages';
 import { readPageTexts } from '@/tests/support/inspectPdf';
 import { createTextPdf } from '@/tests/support/pdfFixtures';
 import { getQpdfProblems } from '@/tests/support/qpdf';
@@ -92,6 +93,23 @@ describe.each([
 
     expect(text.match(/\/Parent/g)).toHaveLength(2);
   });
+});
+
+test.each([
+  ['is damaged', '/Type/Page-'],
+  ['is missing, but quoted in a string', '/Title(/Type/Page/)'],
+])('a dropped page whose Type %s is not written', async (_name, entries) => {
+  const file = createRawPdf({
+    tree: '',
+    pages: ['', ''],
+    catalog: '/Value 102 0 R',
+    objects: { 102: `<<${entries}/Parent 2 0 R/Contents 3 0 R>>`, 3: formatStream('(secret) Tj') },
+  });
+  const pdf = await readRawPdf(file);
+
+  await removeDroppedPages(pdf, pdf.pages.splice(1), IDLE_CONTROL);
+
+  expect(readFileSync(await writeTemporaryPdf(pdf), 'latin1')).not.toContain('secret');
 });
 
 test('inherited resources are written once for all pages', async () => {
