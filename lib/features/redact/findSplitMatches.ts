@@ -3,7 +3,10 @@ import { compactText, type TextRange } from '@/lib/text/findMatches';
 
 /** Headers, footers and page numbers lie between the two parts of a term, in any order. */
 const EDGE_LINE_COUNT = 8;
-const LINE_PATTERN = new RegExp(`\\S[^\\r\\n${LINE_END_HYPHENS}]*`, 'g');
+const LINE_PATTERN = new RegExp(`[^\\s${LINE_END_HYPHENS}][^\\r\\n${LINE_END_HYPHENS}]*`, 'g');
+/** Such a term is split only at a hyphen. Elsewhere, its parts meet by chance: "the" and "than" hold "Ethan". */
+const SHORT_WORD_PATTERN = /^[\p{Lu}\p{Ll}\d]{1,5}$/u;
+const HYPHEN_PATTERN = new RegExp(`[-\\u2010${LINE_END_HYPHENS}]`);
 
 export interface SplitMatch {
   /** The start of the term, in the text before the page break. */
@@ -46,6 +49,11 @@ function listFirstLineStarts(text: string): LineEdge[] {
     });
 }
 
+/** PDFium's own hyphen characters follow the line's end, and any other precedes it. */
+function isHyphenated(text: string, lineEndIndex: number): boolean {
+  return HYPHEN_PATTERN.test(text.slice(lineEndIndex - 1, lineEndIndex + 1));
+}
+
 function getRangeBefore(text: string, end: number, compactedLength: number): TextRange {
   let start = end;
   while (start > 0 && compactText(text.slice(start, end)).length < compactedLength) start--;
@@ -68,7 +76,10 @@ export function findSplitMatches(
   term: string,
 ): SplitMatch[] {
   const compactedTerm = compactText(term);
-  const lineEnds = listLastLineEnds(firstText);
+  const needsHyphen = SHORT_WORD_PATTERN.test(term.trim());
+  const lineEnds = listLastLineEnds(firstText).filter(
+    ({ index }) => !needsHyphen || isHyphenated(firstText, index),
+  );
   // Most page breaks have no candidate, so the second text is read on demand.
   let lineStarts: LineEdge[] | undefined;
   const matches: SplitMatch[] = [];

@@ -34,6 +34,25 @@ test.each([
   ]);
 });
 
+test.each([
+  ['a printed hyphen', ['Paid to E-', 'than today'], 'Ethan'],
+  ["PDFium's hyphen", ['Paid to E\u0002', 'than today'], 'Ethan'],
+  ['its own space', ['Paid to Al', 'Wu today'], 'Al Wu'],
+  ['any character of a script without spaces', ['付给王', '小明'], '王小明'],
+])(
+  'findTermFragments finds a short term that is split at %s',
+  async (_description, pages, term) => {
+    expect(await findFragmentTexts(pages, term)).toHaveLength(2);
+  },
+);
+
+test.each([
+  ['Ethan', ['We ship the', 'than last year']],
+  ['1234', ['Page 1', '234.50']],
+])('findTermFragments does not assemble %s from unrelated words', async (term, pages) => {
+  expect(await findFragmentTexts(pages, term)).toEqual([]);
+});
+
 test('findTermFragments skips a page without text', async () => {
   expect(await findFragmentTexts(['No. 4410', ' ', '2287 is closed'], '44102287')).toEqual([
     [0, '4410'],

@@ -79,8 +79,9 @@ export async function searchTerms(
     isInTitle: containsAnyTerm(document.title, [text]),
   }));
   const fragmentsByTerm = new Map<string, TermFragment[]>();
-  for (const term of terms)
+  for (const term of terms) {
     fragmentsByTerm.set(term, await findTermFragments(pages, term, context));
+  }
   for (const [pageIndex, page] of pages.entries()) {
     for (const search of searches) {
       await startPage(context, pageIndex, pages.length);
