@@ -43,7 +43,7 @@ export function useDocumentSearch(
   const getCharactersQuery = usePageCharactersQuery();
   const [result, setResult] = useState<SearchProgress | null>(null);
   const [currentHit, setCurrentHit] = useState<SearchHit | null>(null);
-  /** The user may step on while a page's character boxes load. */
+  /** The user may step on, or end the search, while a page's character boxes load. */
   const latestHitRef = useRef<SearchHit | null>(null);
   const isBlank = query.trim() === '';
 
@@ -51,11 +51,13 @@ export function useDocumentSearch(
     if (!hit) return;
     setCurrentHit(hit);
     latestHitRef.current = hit;
-    const rect = await queryClient.fetchQuery(getCharactersQuery(hit.pageIndex)).then(
-      (characters) => getLineRects(characters, hit.range)[0],
-      () => undefined,
-    );
-    if (latestHitRef.current === hit) onShowHit(hit.pageIndex, rect);
+    try {
+      const characters = await queryClient.fetchQuery(getCharactersQuery(hit.pageIndex));
+      if (latestHitRef.current !== hit) return;
+      onShowHit(hit.pageIndex, getLineRects(characters, hit.range)[0]);
+    } catch (error) {
+      if (latestHitRef.current === hit) showErrorToast(error);
+    }
   }
 
   const showFirstHit = useEffectEvent(showHit);
@@ -109,6 +111,7 @@ export function useDocumentSearch(
 
     return () => {
       controller.abort();
+      latestHitRef.current = null;
       clearTimeout(startTimer);
       clearTimeout(publishTimer);
     };

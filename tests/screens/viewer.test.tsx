@@ -152,6 +152,24 @@ describe('the Viewer', () => {
     expect(await findButton('Search')).toBeOnTheScreen();
   });
 
+  test('a hit that is located after the search has closed is not jumped to', async () => {
+    const document = await importTextPdf(context, { pages: [...'abcde', 'zebra', 'g'] });
+    let resolveCharacters;
+    jest
+      .spyOn(context.services.pdfEngine, 'extractPageCharacters')
+      .mockReturnValue(new Promise((resolve) => (resolveCharacters = resolve)));
+    await renderApp(context, `/document/${document.id}?query=zebra`);
+    await screen.findByText('1 of 1');
+    await pressSystemBack();
+
+    await act(async () => {
+      resolveCharacters({ text: 'zebra', boxes: [] });
+      await new Promise((resolve) => setTimeout(resolve, 300));
+    });
+
+    expect(await findButton('Page 1 of 7. Go to page')).toBeOnTheScreen();
+  });
+
   test('a page that fails to render says so', async () => {
     const document = await importTextPdf(context, { pages: PAGES });
     jest
