@@ -73,7 +73,8 @@ export function createFileStore(): FileStore {
     createDirectory,
     deletePath,
     // `File` and `Directory` only delete synchronously.
-    deletePathAsync: (path) => deleteAsync(convertPathToUri(path), { idempotent: true }),
+    deletePathAsync: (path) =>
+      deleteAsync(convertPathToUri(path), { idempotent: true }).catch(throwNativeError),
     readFile: (path) => getFile(path).bytes().catch(throwNativeError),
     writeFile,
     copyFile: (sourcePath, destinationPath) =>

@@ -19,7 +19,7 @@ import type { LibraryPaths } from './libraryPaths';
  */
 const ROWIDS_PER_DOCUMENT = 4096;
 
-/** A batch of results is first sought among this many documents for each result up to its end. */
+/** A search for the first 40 results tries the first 40 times this many documents before all. */
 const CANDIDATES_PER_RESULT = 5;
 
 export interface IndexingTask {
@@ -81,8 +81,8 @@ export class TextIndexRepo {
 
   /** Finds the documents that have all `words` in their title or on one page, title matches first. */
   async searchDocuments(words: string[], options: DocumentListOptions): Promise<DocumentMatch[]> {
-    // Grouping every page of a common word takes half of its search, and the first documents in
-    // the sort order already fill the batch.
+    // A common word has enough results among the first documents in the sort order. Ignoring the
+    // other documents' pages halves the time of its search.
     const { limit = Infinity, offset = 0 } = options;
     const candidateCount = (offset + limit) * CANDIDATES_PER_RESULT;
     if (candidateCount < (await this.countDocuments(options))) {
