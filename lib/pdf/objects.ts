@@ -16,8 +16,17 @@ import {
 /** What `context.obj` converts to a dictionary. A string becomes a name. */
 export type DictLiteral = NonNullable<Parameters<PDFContext['stream']>[1]>;
 
+/** `PDFName.of` searches its argument for escapes on every call. */
+const nameByKey = new Map<string, PDFName>();
+
+function getKeyName(key: string): PDFName {
+  const name = nameByKey.get(key) ?? PDFName.of(key);
+  nameByKey.set(key, name);
+  return name;
+}
+
 export function getValue(dict: PDFDict | undefined, key: string): PDFObject | undefined {
-  return dict?.context.lookup(dict.get(PDFName.of(key)));
+  return dict?.context.lookup(dict.get(getKeyName(key)));
 }
 
 export function getDict(dict: PDFDict | undefined, key: string): PDFDict | undefined {

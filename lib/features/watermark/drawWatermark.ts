@@ -1,11 +1,10 @@
-import { PDFName } from 'pdf-lib';
-
 import type { MaskedImage } from '@/lib/graphics/maskedImage';
 import type { PageSize } from '@/lib/model/geometry';
 import { type JobControl, startPage } from '@/lib/model/job';
 import { createFormXObject } from '@/lib/pdf/formXObject';
 import { embedMaskedImage } from '@/lib/pdf/images/embedMaskedImage';
 import { type Matrix, multiplyMatrices, transformBox } from '@/lib/pdf/matrix';
+import { getDicts } from '@/lib/pdf/objects';
 import { PageOverlay } from '@/lib/pdf/overlay/pageOverlay';
 import { revealUnderFields } from '@/lib/pdf/overlay/revealUnderFields';
 import { getPageGeometry, toPageRect } from '@/lib/pdf/pageGeometry';
@@ -40,7 +39,7 @@ export async function drawWatermark(
     const geometry = getPageGeometry(page);
     const layout = layOutWatermark(geometry, image, spec);
     const matrix = getWatermarkMatrix(geometry, layout);
-    if (page.node.has(PDFName.Annots)) {
+    if (getDicts(page.node, 'Annots').length > 0) {
       const box = transformBox(multiplyMatrices(matrix, geometry.displayMatrix), [0, 0, 1, 1]);
       await revealUnderFields(pdf, overlay, page, [toPageRect(geometry, box)]);
     }
