@@ -17,8 +17,10 @@ import { UnparsedSyntax } from '@/lib/pdf/syntax/unparsedSyntax';
 
 import type { BufferedOutput } from './bufferedOutput';
 
-const STREAM_CHUNK_SIZE_BYTES = 256 * 1024;
+const STREAM_CHUNK_SIZE_BYTES = 1024 * 1024;
 const OBJECTS_PER_YIELD = 32;
+/** A larger stream, or a longer object, yields while it is written. */
+const MAX_SMALL_STREAM_SIZE_BYTES = 128 * 1024;
 const MAX_SHORT_SYNTAX_LENGTH = 16 * 1024;
 const MIN_INTEGER = -(2 ** 31);
 /** Flags are unsigned. */
@@ -128,7 +130,7 @@ export class ObjectWriter {
     this.offsets[objectNumber - 1] = this.output.offset;
     this.output.writeText(`${objectNumber} 0 obj\n<<${entries}/Length ${sizeBytes}>>\nstream\n`);
     for (let offset = 0; offset < sizeBytes; offset += STREAM_CHUNK_SIZE_BYTES) {
-      if (offset > 0) await this.control.yieldControl();
+      if (sizeBytes > MAX_SMALL_STREAM_SIZE_BYTES) await this.control.yieldControl();
       this.output.writeBytes(readStreamChunk(stream, offset, STREAM_CHUNK_SIZE_BYTES));
     }
     this.output.writeText('\nendstream\nendobj\n');
